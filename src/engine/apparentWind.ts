@@ -1,0 +1,30 @@
+import { wrapAngle } from "./angles";
+import { assess, type Situation } from "./situation";
+import type { ApparentWind, Boat, Wind } from "./types";
+import { addHeadwind } from "./windTriangle";
+
+const LONGEST_FITTED_M = 19;
+
+/** A calm has no direction, so its angle is taken from this much wind. */
+const FAINTEST_KN = 0.1;
+
+/** A curve fitted to the speed tables of production cruisers; docs/trim.md gives its error. */
+function boatSpeedKn(angleDeg: number, twsKn: number, lengthM: number): number {
+  const length = Math.min(lengthM, LONGEST_FITTED_M);
+  const topSpeedKn = 2.7 * Math.sqrt(length);
+  const windToFillKn = 6 + length / 8 + Math.max(0, angleDeg - 110) / 10;
+  return topSpeedKn * Math.tanh(twsKn / windToFillKn) * (1 - Math.exp(-angleDeg / 28));
+}
+
+/** The angle is unsigned, like the situation's. */
+export function apparentWindIn({ angleDeg, twsKn, boat }: Situation): ApparentWind {
+  const windKn = Math.max(twsKn, FAINTEST_KN);
+  const felt = addHeadwind(angleDeg, windKn, boatSpeedKn(angleDeg, windKn, boat.lengthM));
+  return { awaDeg: felt.angleDeg, awsKn: twsKn === 0 ? 0 : felt.speedKn };
+}
+
+/** Shapes the drawing and never changes the advice. The angle is signed like `twaDeg`. */
+export function estimateApparentWind(wind: Wind, boat: Boat): ApparentWind {
+  const { awaDeg, awsKn } = apparentWindIn(assess(wind, boat));
+  return { awaDeg: wrapAngle(wrapAngle(wind.twaDeg) < 0 ? -awaDeg : awaDeg), awsKn };
+}

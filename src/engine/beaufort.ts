@@ -1,0 +1,21 @@
+/** The lowest whole knot of forces 0 to 12. */
+const FORCE_FROM_KN = [0, 1, 4, 7, 11, 17, 22, 28, 34, 41, 48, 56, 64];
+
+export const TOP_FORCE = 12;
+
+/** The scale is written in whole knots, so 16.4 kn is force 4 and 16.5 kn is force 5. */
+export function beaufortForce(twsKn: number): number {
+  const wholeKn = Math.round(twsKn);
+  return FORCE_FROM_KN.filter((fromKn) => fromKn <= wholeKn).length - 1;
+}
+
+/** Force 12 has no upper end. */
+export function beaufortRange(force: number): { fromKn: number; toKn: number | null } {
+  const nextKn = FORCE_FROM_KN[force + 1];
+  return { fromKn: FORCE_FROM_KN[force] as number, toKn: nextKn === undefined ? null : nextKn - 1 };
+}
+
+export function beaufortMidpointKn(force: number): number {
+  const { fromKn, toKn } = beaufortRange(force);
+  return (fromKn + (toKn ?? fromKn)) / 2;
+}

@@ -1,0 +1,63 @@
+export { adjustmentsBetween, type Adjustment, type Adjustments } from "./adjustments";
+export { advise, type TrimAdvice } from "./advise";
+export {
+  angleOffBow,
+  RADIANS_PER_DEGREE,
+  tackFor,
+  twaFromBearings,
+  windwardSign,
+  wrapAngle,
+} from "./angles";
+export { estimateApparentWind } from "./apparentWind";
+export { beaufortForce, beaufortRange } from "./beaufort";
+export {
+  CONTROL_IDS,
+  CONTROLS,
+  type ControlId,
+  type Reason,
+  type Sail,
+  type Setting,
+  type Trim,
+} from "./controls";
+export { LEAD_CAR_POSITIONS } from "./genoaRules";
+export { notesFor, type Note } from "./notes";
+export { BANDS, pointOfSailAt, POINTS_OF_SAIL, PREVENTER_DEG } from "./pointOfSail";
+export {
+  COURSES,
+  DEFAULT_BOAT,
+  headsailFor,
+  reefThresholdsKn,
+  type Course,
+  type ReefCall,
+} from "./reefing";
+export { reefOutlook, type ReefOutlook } from "./reefOutlook";
+export { sailAngles, sailAnglesIn, type SailAngles } from "./sailAngles";
+export type { Situation } from "./situation";
+export { explainTack } from "./tackFacts";
+export { mayFeather, TELLTALE_STATES, type TelltaleState } from "./telltales";
+export { topWarnings, type Tip, type TipId, type TipWording } from "./tips";
+export {
+  REEF_COUNTS,
+  type ApparentWind,
+  type Boat,
+  type PointOfSail,
+  type ReefCount,
+  type Tack,
+  type Wind,
+} from "./types";
+export {
+  enteredKnots,
+  holdAtLimit,
+  KNOTS_PER,
+  MOST_ENTERED,
+  MOST_HAND_SET_KN,
+  roundKnots,
+  SPEED_UNITS,
+  speedFigure,
+  thresholdFigure,
+  type HeldSpeed,
+  type LinearUnit,
+  type SpeedUnit,
+} from "./units";
+export { WIND_LIMITS_KN } from "./windLimits";
+export { addHeadwind } from "./windTriangle";

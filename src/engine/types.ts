@@ -1,0 +1,19 @@
+export type Tack = "port" | "starboard";
+
+export type PointOfSail =
+  "inIrons" | "closeHauled" | "closeReach" | "beamReach" | "broadReach" | "running";
+
+/** True wind off the bow. A negative angle is wind over the port side. */
+export type Wind = { readonly twaDeg: number; readonly twsKn: number };
+
+export type ApparentWind = { readonly awaDeg: number; readonly awsKn: number };
+
+export const REEF_COUNTS = [0, 1, 2, 3] as const;
+
+export type ReefCount = (typeof REEF_COUNTS)[number];
+
+export type Boat = {
+  readonly lengthM: number;
+  readonly reefPoints: ReefCount;
+  readonly genoaFurler: boolean;
+};

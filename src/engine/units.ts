@@ -1,0 +1,78 @@
+import { beaufortForce, beaufortMidpointKn, TOP_FORCE } from "./beaufort";
+
+export const SPEED_UNITS = ["kn", "ms", "kmh", "bft"] as const;
+
+export type SpeedUnit = (typeof SPEED_UNITS)[number];
+
+/** The units that are a plain multiple of a knot. */
+export type LinearUnit = Exclude<SpeedUnit, "bft">;
+
+export const KNOTS_PER: Readonly<Record<LinearUnit, number>> = {
+  kn: 1,
+  ms: 3600 / 1852,
+  kmh: 1000 / 1852,
+};
+
+/** How finely each unit is shown: to a tenth, or whole. */
+const FIGURES_PER_UNIT: Readonly<Record<LinearUnit, number>> = { kn: 10, ms: 10, kmh: 1 };
+
+/** A wind set by hand stops here. */
+export const MOST_HAND_SET_KN = 50;
+
+export const MOST_ENTERED: Readonly<Record<SpeedUnit, number>> = {
+  kn: 50,
+  ms: 50,
+  kmh: 92,
+  bft: TOP_FORCE,
+};
+
+export type HeldSpeed = {
+  readonly twsKn: number;
+  /** The real speed is higher than `twsKn`, which is held at the limit. */
+  readonly overLimit: boolean;
+};
+
+export function roundKnots(kn: number): number {
+  return Math.round(kn * 10) / 10;
+}
+
+export function holdAtLimit(kn: number): HeldSpeed {
+  const rounded = roundKnots(kn);
+  return { twsKn: Math.min(rounded, MOST_HAND_SET_KN), overLimit: rounded > MOST_HAND_SET_KN };
+}
+
+export function enteredKnots(figure: number, unit: SpeedUnit): HeldSpeed {
+  return holdAtLimit(unit === "bft" ? beaufortMidpointKn(figure) : figure * KNOTS_PER[unit]);
+}
+
+function nearestStep(kn: number, unit: LinearUnit): number {
+  return Math.round((kn / KNOTS_PER[unit]) * FIGURES_PER_UNIT[unit]);
+}
+
+function stepReaching(kn: number, unit: LinearUnit): number {
+  const step = nearestStep(kn, unit);
+  return roundKnots((step / FIGURES_PER_UNIT[unit]) * KNOTS_PER[unit]) < kn ? step + 1 : step;
+}
+
+/** The lowest figure that, typed in, reaches the threshold: 16 kn is 8.3 m/s, not 8.2. */
+export function thresholdFigure(kn: number, unit: LinearUnit): number {
+  return stepReaching(kn, unit) / FIGURES_PER_UNIT[unit];
+}
+
+/**
+ * A speed as it is shown. Where rounding would put it on the wrong side of one of the given
+ * thresholds, as they are shown, it moves by one step, so that the figures agree with the call.
+ */
+export function speedFigure(
+  kn: number,
+  unit: SpeedUnit,
+  thresholdsKn: readonly number[] = [],
+): number {
+  if (unit === "bft") return beaufortForce(kn);
+  let step = nearestStep(kn, unit);
+  for (const thresholdKn of thresholdsKn) {
+    const reaching = stepReaching(thresholdKn, unit);
+    step = kn >= thresholdKn ? Math.max(step, reaching) : Math.min(step, reaching - 1);
+  }
+  return step / FIGURES_PER_UNIT[unit];
+}
