@@ -50,7 +50,7 @@ function importRules(part, { sockets = false } = {}) {
   return { "no-restricted-imports": ["error", { patterns }] };
 }
 
-function globalRules({ network = [], others = [] }) {
+function globalRules({ network, others = [] }) {
   const banned = [
     ...network.map((name) => ({ name, message: NO_NETWORK })),
     ...others.map((name) => ({ name, message: PHONE_ONLY })),
@@ -81,7 +81,7 @@ const LITERAL_TEXTS = [
 ].map((selector) => ({ selector, message: "Every text goes through i18next." }));
 
 module.exports = defineConfig([
-  { ignores: ["dist", "build", "coverage", "test-results", "ios", "android", ".expo"] },
+  { ignores: ["**/dist", "build", "coverage", "test-results", "ios", "android", "**/.expo"] },
   expoConfig,
   {
     files: ["src/**/*.{ts,tsx}", "tools/**/*.ts"],
@@ -114,5 +114,8 @@ module.exports = defineConfig([
   },
   { files: ["src/**/*.web.ts"], rules: globalRules({ network: NETWORK_GLOBALS }) },
   { files: ["src/instruments/sockets/*.ts"], rules: importRules("instruments", { sockets: true }) },
-  { files: ["src/instruments/sockets/openSocket.web.ts"], rules: globalRules({}) },
+  {
+    files: ["src/instruments/sockets/openSocket.web.ts"],
+    rules: { "no-restricted-globals": "off" },
+  },
 ]);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 export const anyBoat = fc.record({
   lengthM: fc.integer({ min: 400, max: 3000 }).map((cm) => cm / 100),

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { AppText } from "./AppText";
+import { Glyph } from "./Glyph";
+import { WarningIcon } from "./icons";
+import { CARD_RADIUS, TARGET } from "./metrics";
+import { paletteStyles } from "./paletteStyles";
+import { textSize } from "./textSize";
+
+export type FieldBinding = { value: string; onChangeText: (text: string) => void; error?: string };
+
+type FormFieldProps = FieldBinding &
+  Pick<TextInputProps, "inputMode" | "autoCapitalize"> & {
+    /** The test IDs are `<name>-field` and `<name>-error`. */
+    name: string;
+    label: string;
+    hint?: string;
+  };
+
+export function FormField({ name, label, hint, error, ...input }: FormFieldProps): ReactElement {
+  const styles = useLook();
+  return (
+    <View style={styles.field}>
+      <AppText kind="strong">{label}</AppText>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        accessibilityHint={error ?? hint}
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        disableFullscreenUI
+        maxFontSizeMultiplier={2}
+        testID={`${name}-field`}
+        style={[styles.input, error !== undefined && styles.invalid]}
+        {...input}
+      />
+      {error !== undefined && (
+        <View accessible role="alert" style={styles.error} testID={`${name}-error`}>
+          <Glyph icon={WarningIcon} color="caution" size={18} />
+          <AppText kind="smallStrong" color="caution">
+            {error}
+          </AppText>
+        </View>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText kind="small" color="inkSoft">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useLook = paletteStyles((palette) => ({
+  field: { gap: 6 },
+  input: {
+    minHeight: TARGET,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: CARD_RADIUS,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    color: palette.ink,
+    fontSize: textSize(20, 2),
+  },
+  invalid: { borderColor: palette.caution, backgroundColor: palette.cautionFill },
+  error: { flexDirection: "row", gap: 6 },
+}));

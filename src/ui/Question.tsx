@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, View, type ModalProps } from "react-native";
+
+import { AppText } from "./AppText";
+import { CARD_RADIUS, GAP, INSET } from "./metrics";
+import { paletteStyles } from "./paletteStyles";
+import { PillButton } from "./PillButton";
+
+type QuestionProps = {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+const ANY_WAY_UP: ModalProps["supportedOrientations"] = [
+  "portrait",
+  "portrait-upside-down",
+  "landscape",
+];
+
+/** Asks before something is lost. */
+export function Question(props: QuestionProps): ReactElement {
+  const { title, text, confirmLabel, onConfirm, onCancel } = props;
+  const { t } = useTranslation();
+  const styles = useLook();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={onCancel}
+      supportedOrientations={ANY_WAY_UP}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <View style={styles.dialog}>
+          <AppText kind="heading" role="heading">
+            {title}
+          </AppText>
+          {text !== undefined && <AppText>{text}</AppText>}
+          <PillButton
+            label={t("common.cancel")}
+            look="outlined"
+            onPress={onCancel}
+            testID="cancel"
+          />
+          <PillButton label={confirmLabel} look="caution" onPress={onConfirm} testID="confirm" />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useLook = paletteStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: INSET },
+  dialog: {
+    width: "100%",
+    maxWidth: 360,
+    gap: GAP,
+    padding: 20,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: palette.card,
+  },
+}));
