@@ -1,0 +1,160 @@
+import type { TextsOf } from "@/i18n/texts";
+
+export const trim: TextsOf<"trim"> = {
+  pointOfSail: {
+    inIrons: "Face au vent",
+    closeHauled: "Près",
+    closeReach: "Bon plein",
+    beamReach: "Travers",
+    broadReach: "Grand largue",
+    running: "Vent arrière",
+  },
+  tack: {
+    name: { port: "Bâbord amures", starboard: "Tribord amures" },
+    title: "Vos amures",
+    explain: "Explique les amures",
+    windSide: {
+      port: "Le vent vient de bâbord : votre gauche en regardant l’étrave.",
+      starboard: "Le vent vient de tribord : votre droite en regardant l’étrave.",
+    },
+    boomSide: { port: "La bôme est à bâbord.", starboard: "La bôme est à tribord." },
+    boomAmidships: "Face au vent, la bôme bat autour de l’axe du bateau.",
+    noSide:
+      "Le vent est dans l’axe du bateau, d’aucun côté : les dernières amures sont donc conservées.",
+    boomDecides:
+      "Si près du plein vent arrière, les règles de barre se fient à la bôme : vos amures sont du côté opposé à la grand-voile. Regardez la bôme.",
+    otherHeading: "Sur l’autre bord, le même angle au vent donne le cap {{heading}}°.",
+    noVerdict: "Ceci nomme vos amures, sans dire qui doit s’écarter.",
+  },
+  trim: {
+    twa: "Angle",
+    wind: "Vent",
+    reefs: "Ris",
+    situation: "{{pointOfSail}} · {{angle}}° · {{speed}}",
+    dial: "Direction du vent",
+    dialValue: "{{angle}}°, {{tack}}, {{pointOfSail}}",
+    apparentEstimated: "Vent apparent, estimé",
+    apparentMeasured: "Vent apparent, mesuré",
+    bearAway: "Abattez",
+    nothingToTrim: "Rien à régler encore",
+    bearAwayText:
+      "Les voiles ne portent pas si près du vent. Écartez l’étrave du vent jusqu’à ce qu’elles se gonflent.",
+    main: "Grand-voile",
+    genoa: "Génois",
+    changedSince: "Repéré : ce qui change depuis {{angle}}° par {{speed}}.",
+    changedSinceOtherTack:
+      "Repéré : ce qui change depuis {{angle}}° sur l’autre bord par {{speed}}.",
+    reefsChanged: "Le nombre de ris conseillé passe de {{from}} à {{to}}.",
+    opensSafety: "Ouvre Sécurité",
+  },
+  adjust: {
+    pull: "Reprendre",
+    ease: "Choquer",
+    up: "Remonter",
+    down: "Descendre",
+    forward: "Avancer",
+    aft: "Reculer",
+    rig: "Gréer",
+    release: "Larguer",
+    rollIn: "Enrouler",
+    unroll: "Dérouler",
+    changeDown: "Voile plus petite",
+    changeUp: "Voile plus grande",
+    otherSide: "Autre côté",
+  },
+  settings: {
+    "main-sheet": {
+      hardOn: "Bordée à fond",
+      easedLittle: "Un peu choquée",
+      halfOut: "À demi choquée",
+      wellEased: "Bien choquée",
+      fullyEased: "Choquée en grand",
+    },
+    "main-traveller": {
+      windward: "Au vent",
+      windwardNotCritical: "Un peu au vent (peu important)",
+      centre: "Au centre",
+      leeward: "Sous le vent",
+      wellDown: "Bien sous le vent",
+    },
+    "main-vang": { light: "Léger", firm: "Ferme" },
+    "main-outhaul": { eased: "Relâchée", medium: "Moyenne", tight: "Étarquée" },
+    "main-cunningham": { off: "Relâché", on: "Étarqué" },
+    "main-backstay": { eased: "Relâché", medium: "Moyen", tight: "Raidi" },
+    "main-preventer": { off: "Inutile", on: "Conseillée" },
+    "genoa-sheet": {
+      hardOn: "Bordée à fond",
+      nearlyHardOn: "Presque à fond",
+      easedLittle: "Un peu choquée",
+      halfOut: "À demi choquée",
+      wellEased: "Bien choquée",
+      fullyEased: "Choquée en grand",
+      gooseWinged: "En ciseaux",
+    },
+    "genoa-leadCar": {
+      normal: "Repère habituel",
+      littleForward: "Un peu avancé",
+      forward: "Avancé",
+      wellForward: "Bien avancé",
+      fullyForward: "Avancé à fond",
+    },
+    "genoa-halyard": { eased: "Relâchée", medium: "Moyenne", tight: "Étarquée" },
+    "genoa-furl": {
+      furled: "Enroulé à {{percent}} %",
+      fullGenoa: "Génois entier",
+      smallerGenoa: "Génois plus petit",
+      workingJib: "Foc de route",
+      heavyJib: "Foc de brise",
+      stormJib: "Tourmentin",
+    },
+  },
+  why: {
+    sheetCloseHauled: "Au près, la voile ne porte que bien bordée.",
+    sheetCloseReach: "Au bon plein le vent est un peu plus ouvert, et la voile le suit.",
+    sheetBeamReach: "Par le travers, la voile tire le mieux à demi choquée.",
+    sheetBroadReach:
+      "Avec le vent en arrière du travers, une voile bordée ne fait que gîter le bateau.",
+    mainSheetRunning: "Au vent arrière le vent pousse la voile : placez-la en travers du vent.",
+    genoaSheetLight: "Au près sous {{light}}, une écoute trop bordée fait décrocher la voile.",
+    genoaSheetRunning:
+      "Au vent arrière, le génois doit être très ouvert pour prendre le vent hors de la grand-voile.",
+    genoaBlanketed: "Si bas, la grand-voile dévente le génois, qui passe donc de l’autre côté.",
+    tooWindyToGooseWing:
+      "Par autant de vent les ciseaux sont durs à tenir : le génois reste du côté de la bôme.",
+    travellerLight:
+      "Sous {{light}}, le chariot au vent ramène la bôme dans l’axe sans fermer la chute.",
+    travellerLightOffWind:
+      "Sous {{light}} le chariot reste un peu au vent, ce qui garde la chute ouverte.",
+    travellerPowered:
+      "Au près par {{light}} à {{moderate}}, le bateau a juste la puissance qu’il lui faut.",
+    travellerCloseReach: "Au bon plein par {{light}} à {{moderate}}, le chariot ouvre la bôme.",
+    travellerFresh:
+      "Au près par plus de {{moderate}}, descendre le chariot réduit la gîte et soulage la barre.",
+    travellerStrong: "Dès {{strong}} au près, la grand-voile doit évacuer beaucoup de puissance.",
+    travellerOffWind:
+      "Aux allures ouvertes par ce vent, la bôme est débordée et le chariot la suit.",
+    vangCloseHauled: "Au près, l’écoute tient déjà la bôme en bas.",
+    vangOffWind: "Écoute choquée, seul le hale-bas empêche la bôme de monter.",
+    flatUpwind: "En remontant par plus de {{moderate}}, des voiles plates font moins gîter.",
+    flatterOnBeam:
+      "Au travers par plus de {{moderate}}, un peu moins de creux garde le bateau droit.",
+    someDepthUpwind: "En remontant jusqu’à {{moderate}}, il faut un peu de creux pour avancer.",
+    deepOnBeam: "Au travers jusqu’à {{moderate}}, une voile creuse pousse le plus.",
+    deepDownwind: "Au portant, une voile creuse pousse le plus.",
+    deepInLightWind: "Sous {{light}}, une voile creuse et souple pousse le plus.",
+    luffBlownAft: "Au-delà de {{fresh}}, le creux recule, et un guindant étarqué le ramène.",
+    cunninghamNotNeeded: "Jusqu’à {{fresh}}, la drisse suffit à lisser le guindant.",
+    halyardModerate: "Par {{light}} à {{fresh}}, il suffit que le guindant soit lisse.",
+    gybePossible: "Au-delà de {{preventerAngle}}°, une vague ou une bascule peut faire empanner.",
+    gybeUnlikely: "Jusqu’à {{preventerAngle}}°, le vent tient la bôme de son côté.",
+    carNormal: "Au près et sans enrouler, l’écoute tire également depuis le repère habituel.",
+    carEased: "Écoute choquée, le point d’écoute monte, et le chariot avance pour le retenir.",
+    carFurled: "En enroulant, le point d’écoute avance, et le chariot le suit.",
+    carEasedAndFurled:
+      "L’écoute est choquée et la voile enroulée : les deux font avancer le chariot.",
+    genoaFull: "À cette allure, ce vent ne demande pas encore de réduire à l’avant.",
+    genoaRolled: "Le génois perd 15 % par ris que demande ce vent, jusqu’à 60 %.",
+    genoaChanged:
+      "Sans enrouleur, passez à la voile d’avant inférieure pour chaque ris que demande ce vent.",
+  },
+};

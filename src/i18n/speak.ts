@@ -1,0 +1,42 @@
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import type { Language } from "./languages";
+import { de } from "./locales/de";
+import { en } from "./locales/en";
+import { es } from "./locales/es";
+import { fr } from "./locales/fr";
+import { it } from "./locales/it";
+import { ja } from "./locales/ja";
+import { pt } from "./locales/pt";
+import { markLanguage } from "./markLanguage";
+import type { Texts } from "./texts";
+
+const resources: Record<Language, { translation: Texts }> = {
+  en: { translation: en },
+  es: { translation: es },
+  fr: { translation: fr },
+  pt: { translation: pt },
+  de: { translation: de },
+  it: { translation: it },
+  ja: { translation: ja },
+};
+
+const i18n = createInstance();
+
+/** Shows the whole app in this language, at once. */
+export function speak(language: Language): void {
+  markLanguage(language);
+  if (i18n.isInitialized) {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+    return;
+  }
+  void i18n.use(initReactI18next).init({
+    resources,
+    lng: language,
+    fallbackLng: "en",
+    initAsync: false,
+    // Texts go into Text elements, never into markup.
+    interpolation: { escapeValue: false },
+  });
+}

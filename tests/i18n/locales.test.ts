@@ -1,0 +1,108 @@
+import localNetwork from "@/i18n/locales/localNetwork.json";
+
+import { LANGUAGE_CODES } from "../support/screens";
+
+function flatten(texts, prefix = "") {
+  return Object.entries(texts).flatMap(([key, value]) =>
+    typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+}
+
+const textsOf = (language): Record<string, string> =>
+  Object.fromEntries(
+    flatten({
+      ...jest.requireActual(`@/i18n/locales/${language}`)[language],
+      localNetwork: localNetwork[language],
+    }),
+  );
+
+const english = textsOf("en");
+const placeholders = (text) => (text.match(/\{\{.*?\}\}/g) ?? []).sort();
+
+const SAME_EVERYWHERE = [
+  "Sail Trim Advisor",
+  "Pro",
+  "kn",
+  "m/s",
+  "km/h",
+  "Bft",
+  "m",
+  "TCP",
+  "UDP",
+  "NMEA 0183",
+];
+
+/** Words that really are the same as in English. */
+const SAME_IN = {
+  es: ["Beaufort", "No", "Cunningham", "Backstay"],
+  fr: ["Beaufort", "Force", "force", "Cunningham", "Port", "Format"],
+  pt: ["Beaufort", "Genoa", "Cunningham", "Preventer"],
+  de: ["Beaufort", "Wind", "Traveller", "Cunningham", "Live", "Port"],
+  it: ["Beaufort", "No", "Genoa", "Vang", "Cunningham"],
+  ja: [],
+};
+
+describe.each(LANGUAGE_CODES)("%s", (language) => {
+  const texts = textsOf(language);
+
+  test("has every key and no other, with the English placeholders", () => {
+    const shape = (all) =>
+      Object.entries(all).map(([key, text]) => [key, text !== "", placeholders(text)]);
+    expect(shape(texts)).toEqual(shape(english));
+  });
+
+  test("has six different points of sail", () => {
+    const names = Object.keys(texts).filter((key) => key.startsWith("pointOfSail."));
+    expect(new Set(names.map((key) => texts[key])).size).toBe(6);
+  });
+
+  test("tells a control's settings apart", () => {
+    const settings = Object.entries(texts).filter(([key]) => key.startsWith("settings."));
+    const distinct = new Set(settings.map(([key, text]) => key.split(".")[1] + text));
+    expect(distinct.size).toBe(settings.length);
+  });
+
+  test("has no straight quotes in the iOS text, which Expo does not escape", () => {
+    expect(texts.localNetwork).not.toContain('"');
+  });
+});
+
+test.each(Object.keys(SAME_IN))("%s leaves nothing in English", (language) => {
+  const words = (text) => text.replace(/\{\{.*?\}\}|[·°,:()]/g, "").trim();
+  const allowed = ["", ...SAME_EVERYWHERE, ...SAME_IN[language]];
+  const texts = textsOf(language);
+  const left = Object.keys(english).filter(
+    (key) => texts[key] === english[key] && !allowed.includes(words(texts[key])),
+  );
+  expect(left).toEqual([]);
+});
+
+test.each([
+  ["en", /port/, /starboard/],
+  ["es", /babor/, /estribor/],
+  ["fr", /bâbord/, /tribord/],
+  ["pt", /bombordo/, /estibordo/],
+  ["de", /Backbord/, /Steuerbord/],
+  ["it", /sinistr/, /dritta/],
+  ["ja", /左舷/, /右舷/],
+])("%s names only the right side for the wind and the boom", (language, port, starboard) => {
+  const texts = textsOf(language);
+  const sidesIn = (key) => [port.test(texts[key]), starboard.test(texts[key])];
+  for (const what of ["windSide", "boomSide"]) {
+    expect([sidesIn(`tack.${what}.port`), sidesIn(`tack.${what}.starboard`)]).toEqual([
+      [true, false],
+      [false, true],
+    ]);
+  }
+});
+
+test.each([
+  ["de", "the tack by the boom's side", /bordbug/i],
+  ["pt", "cambar, a gybe in Portugal and a tack in Brazil", /cambar|cambada|virar de bordo/i],
+  ["pt", "cambadela without jaibe", /cambadela(?! involuntária \(jaibe)/i],
+  ["pt", "estibordo without boreste", /estibordo(?! \(boreste\))/i],
+  ["it", "tribordo, babordo or mura for the tack", /tribordo|babordo|mura a /i],
+  ["ja", "other spellings, or ラフィング", /セイル|クロース|・|ラフィング|真風向/],
+])("%s never has %s", (language, _, trap) => {
+  expect(Object.values(textsOf(language)).filter((text) => trap.test(text))).toEqual([]);
+});

@@ -1,0 +1,36 @@
+/** Every route that needs no purchase. */
+export const FREE_ROUTES = [
+  "/",
+  "/reef",
+  "/telltales",
+  "/safety",
+  "/more",
+  "/manual-input",
+  "/tack",
+  "/reef-steps",
+  "/control/main-traveller",
+  "/control/main-vang",
+  "/control/genoa-furl",
+  "/boats",
+  "/boats/new",
+  "/boats/boat-0",
+  "/purchase",
+];
+
+export const ALL_ROUTES = [...FREE_ROUTES, "/connection"];
+
+export const LANGUAGE_CODES = ["en", "es", "fr", "pt", "de", "it", "ja"];
+
+/** From the glossary: each names the side that the wind is on. Port first. */
+export const TACK_NAMES = {
+  en: ["Port tack", "Starboard tack"],
+  es: ["Amurado a babor", "Amurado a estribor"],
+  fr: ["Bâbord amures", "Tribord amures"],
+  pt: ["Amuras a bombordo", "Amuras a estibordo (boreste)"],
+  de: ["Wind von Backbord", "Wind von Steuerbord"],
+  it: ["Mure a sinistra", "Mure a dritta"],
+  ja: ["ポートタック", "スターボードタック"],
+};
+
+/** What a missing text or an unfilled placeholder looks like on screen. */
+export const RAW_KEY = /\{\{|\b(?!gateway\.local)[a-z][\w-]+\.[a-z][\w-]+|undefined|NaN|\[object/;
