@@ -1,0 +1,68 @@
+import * as v from "valibot";
+import { proxy } from "valtio";
+
+import { REEF_COUNTS } from "@/engine";
+import { settingsState } from "@/settings/settingsStore";
+import { loadAndKeep, StoredTime } from "@/storage";
+
+import { LONGEST_M, readName, SHORTEST_M } from "./boatEntry";
+
+const StoredBoat = v.object({
+  id: v.pipe(v.string(), v.nonEmpty()),
+  name: v.pipe(
+    v.string(),
+    v.check((name) => readName(name).error === undefined),
+  ),
+  lengthM: v.pipe(v.number(), v.minValue(SHORTEST_M), v.maxValue(LONGEST_M)),
+  reefPoints: v.picklist(REEF_COUNTS),
+  genoaFurler: v.boolean(),
+  createdAt: StoredTime,
+  updatedAt: StoredTime,
+});
+
+export type BoatProfile = v.InferOutput<typeof StoredBoat>;
+
+export type BoatDetails = Omit<BoatProfile, "createdAt" | "updatedAt">;
+
+type Fleet = { boats: BoatProfile[] };
+
+export const boatsState = proxy<Fleet>({ boats: [] });
+
+export function loadBoats(): Promise<void> {
+  return loadAndKeep<Fleet>({
+    key: "boats",
+    state: boatsState,
+    fields: { boats: v.array(StoredBoat) },
+    defaults: () => ({ boats: [] }),
+  });
+}
+
+/** While there is any boat, one is active, even if the one that was chosen has been lost. */
+export function activeAmong(
+  boats: readonly BoatProfile[],
+  activeBoatId: string | null,
+): BoatProfile | undefined {
+  return boats.find((boat) => boat.id === activeBoatId) ?? boats[0];
+}
+
+export function selectBoat(id: string | null): void {
+  settingsState.activeBoatId = id;
+}
+
+/** Adds the boat or, when its ID is known, changes it. So saving twice makes one boat. */
+export function saveBoat(details: BoatDetails): void {
+  const now = new Date().toISOString();
+  const known = boatsState.boats.find((boat) => boat.id === details.id);
+  if (known) Object.assign(known, details, { updatedAt: now });
+  else boatsState.boats.push({ ...details, createdAt: now, updatedAt: now });
+  if (boatsState.boats.length === 1) selectBoat(details.id);
+}
+
+export function deleteBoat(id: string): void {
+  const { boats } = boatsState;
+  const index = boats.findIndex((boat) => boat.id === id);
+  if (index < 0) return;
+  const wasActive = activeAmong(boats, settingsState.activeBoatId)?.id === id;
+  boats.splice(index, 1);
+  if (wasActive) selectBoat((boats[index] ?? boats[0])?.id ?? null);
+}

@@ -1,0 +1,76 @@
+import { Redirect, useLocalSearchParams, useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { boatsState, deleteBoat, type BoatProfile } from "@/boats/boatsStore";
+import { useBoatDraft } from "@/boats/hooks/useBoatDraft";
+import { leaveScreen } from "@/ui/leave";
+import { Page } from "@/ui/Page";
+import { PillButton } from "@/ui/PillButton";
+import { Question } from "@/ui/Question";
+
+import { BoatFields } from "./BoatFields";
+
+function BoatEditor({ boat }: { boat?: BoatProfile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draft = useBoatDraft(boat);
+  const [done, setDone] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(draft.changed && !done, ({ data }) => setHeldExit(data.action));
+  // Leaving waits for a render, so that the guard above is off and a double tap leaves once.
+  useEffect(() => {
+    if (done) leaveScreen();
+  }, [done]);
+
+  const save = (
+    <PillButton label={t("boats.save")} onPress={() => setDone(draft.save())} testID="save" />
+  );
+  return (
+    <Page title={t(boat ? "boats.edit" : "boats.add")} leave="back" actions={save}>
+      <BoatFields draft={draft} />
+      {boat && (
+        <PillButton
+          label={t("boats.delete")}
+          look="caution"
+          onPress={() => setDeleting(true)}
+          testID="delete"
+        />
+      )}
+      {boat && deleting && (
+        <Question
+          title={t("boats.deleteQuestion")}
+          text={boat.name}
+          confirmLabel={t("boats.delete")}
+          onCancel={() => setDeleting(false)}
+          onConfirm={() => {
+            deleteBoat(boat.id);
+            setDeleting(false);
+            setDone(true);
+          }}
+        />
+      )}
+      {heldExit && (
+        <Question
+          title={t("boats.discardQuestion")}
+          confirmLabel={t("boats.discard")}
+          onCancel={() => setHeldExit(null)}
+          onConfirm={() => {
+            setHeldExit(null);
+            navigation.dispatch(heldExit);
+          }}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function BoatEditScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Read once: the boat has to outlast its own deletion while the screen slides away.
+  const [boat] = useState(() => boatsState.boats.find((known) => known.id === id));
+  return boat || id === "new" ? <BoatEditor boat={boat} /> : <Redirect href="/boats" />;
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { lengthInFeet } from "@/boats/boatEntry";
+import type { BoatDraft } from "@/boats/hooks/useBoatDraft";
+import { REEF_COUNTS } from "@/engine";
+import { useFigure } from "@/i18n/useFigure";
+import { FormField } from "@/ui/FormField";
+import { Segments } from "@/ui/Segments";
+
+const YES_OR_NO = [true, false];
+
+export function BoatFields({ draft }: { draft: BoatDraft }): ReactElement {
+  const { t } = useTranslation();
+  const write = useFigure();
+  const { fields, change, nameError, length } = draft;
+  // A 30-footer typed as 30 would reef 4 kn late, and "98.4 ft" gives that away.
+  const inFeet = length.error
+    ? undefined
+    : t("boats.lengthInFeet", {
+        metres: write(length.value),
+        feet: write(lengthInFeet(length.value)),
+      });
+  return (
+    <>
+      <FormField
+        name="name"
+        label={t("boats.name")}
+        value={fields.name}
+        onChangeText={(name) => change({ name })}
+        error={nameError && t(`boats.errors.${nameError}`)}
+        autoCapitalize="words"
+      />
+      <FormField
+        name="length"
+        label={t("boats.length")}
+        value={fields.length}
+        onChangeText={(text) => change({ length: text })}
+        error={length.error && t(`boats.errors.${length.error}`)}
+        hint={inFeet}
+        inputMode="decimal"
+      />
+      <Segments
+        label={t("boats.reefPoints")}
+        options={REEF_COUNTS}
+        labelOf={String}
+        chosen={fields.reefPoints}
+        onChoose={(reefPoints) => change({ reefPoints })}
+        testID="reef-points"
+      />
+      <Segments
+        label={t("boats.furler")}
+        options={YES_OR_NO}
+        labelOf={(has) => t(has ? "boats.yes" : "boats.no")}
+        chosen={fields.genoaFurler}
+        onChoose={(genoaFurler) => change({ genoaFurler })}
+        testID="furler"
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { selectBoat, type BoatProfile } from "@/boats/boatsStore";
+import { useBoatSummary } from "@/boats/hooks/useBoatSummary";
+import { ChoiceRow } from "@/ui/ChoiceRow";
+import { EditIcon } from "@/ui/icons";
+import { CARD_RADIUS, GAP } from "@/ui/metrics";
+import { paletteStyles } from "@/ui/paletteStyles";
+import { RoundButton } from "@/ui/RoundButton";
+
+export function BoatRow({ boat, active }: { boat: BoatProfile; active: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLook();
+  return (
+    <View style={styles.row}>
+      <ChoiceRow
+        label={boat.name}
+        remark={useBoatSummary(boat)}
+        chosen={active}
+        onChoose={() => selectBoat(boat.id)}
+        testID="select-boat"
+      />
+      <RoundButton
+        icon={EditIcon}
+        label={t("boats.editNamed", { name: boat.name })}
+        onPress={() => router.navigate({ pathname: "/boats/[id]", params: { id: boat.id } })}
+        testID="edit-boat"
+      />
+    </View>
+  );
+}
+
+const useLook = paletteStyles((palette) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: GAP,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: palette.card,
+  },
+}));

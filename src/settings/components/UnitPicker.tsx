@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SPEED_UNITS, type SpeedUnit } from "@/engine";
+import { Segments } from "@/ui/Segments";
+
+type UnitPickerProps = {
+  label: string;
+  chosen: SpeedUnit;
+  onChoose: (unit: SpeedUnit) => void;
+  testID: string;
+};
+
+export function UnitPicker(props: UnitPickerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Segments
+      options={SPEED_UNITS}
+      labelOf={(unit) => (unit === "bft" ? t("units.beaufort") : t(`units.symbol.${unit}`))}
+      {...props}
+    />
+  );
+}

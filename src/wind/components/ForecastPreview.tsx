@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { angleOffBow, pointOfSailAt, tackFor, type HeldSpeed } from "@/engine";
+import { useSpeedWords } from "@/settings/hooks/useSpeedWords";
+import { AppText } from "@/ui/AppText";
+import { useWind } from "@/wind/hooks/useWind";
+
+import { TackPill } from "./TackPill";
+
+/** What Apply will set, so that a heading and a wind direction typed the wrong way round show. */
+export function ForecastPreview({
+  twaDeg,
+  speed,
+}: {
+  twaDeg: number;
+  speed: HeldSpeed;
+}): ReactElement {
+  const { t } = useTranslation();
+  const words = useSpeedWords();
+  const tack = tackFor(twaDeg, useWind().tack);
+  const angle = angleOffBow(twaDeg);
+  return (
+    <View style={styles.preview} aria-live="polite" testID="preview">
+      <TackPill tack={tack} label={t(`tack.name.${tack}`)} />
+      <AppText kind="strong" style={styles.line}>
+        {t("manual.result", {
+          pointOfSail: t(`pointOfSail.${pointOfSailAt(angle)}`),
+          angle,
+          speed: words.speed(speed),
+        })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: 6 },
+  line: { textAlign: "center" },
+});

@@ -1,0 +1,73 @@
+import Slider from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { MOST_HAND_SET_KN } from "@/engine";
+import { Adjustable } from "@/ui/Adjustable";
+import { MinusIcon, PlusIcon } from "@/ui/icons";
+import { TARGET } from "@/ui/metrics";
+import { usePalette } from "@/ui/palette";
+import { RoundButton } from "@/ui/RoundButton";
+import { finishChange, slideWindTo, stepWindSpeed } from "@/wind/handWind";
+
+type SpeedSliderProps = { twsKn: number; spoken: string; disabled: boolean; testID: string };
+
+export function SpeedSlider({ twsKn, spoken, disabled, testID }: SpeedSliderProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const color = disabled ? palette.outline : palette.action;
+  const value = Math.min(twsKn, MOST_HAND_SET_KN);
+  return (
+    <View style={styles.row}>
+      <RoundButton
+        icon={MinusIcon}
+        label={t("wind.less")}
+        onPress={() => stepWindSpeed(-1)}
+        disabled={disabled || value === 0}
+        testID={`${testID}-minus`}
+      />
+      <Adjustable
+        label={t("wind.speed")}
+        valueText={spoken}
+        value={value}
+        least={0}
+        most={MOST_HAND_SET_KN}
+        disabled={disabled}
+        onStep={stepWindSpeed}
+        style={styles.track}
+        testID={`${testID}-slider`}
+      >
+        <View aria-hidden>
+          <Slider
+            value={value}
+            minimumValue={0}
+            maximumValue={MOST_HAND_SET_KN}
+            step={1}
+            tapToSeek
+            disabled={disabled}
+            onValueChange={slideWindTo}
+            onSlidingComplete={finishChange}
+            minimumTrackTintColor={color}
+            maximumTrackTintColor={palette.outline}
+            thumbTintColor={color}
+            style={styles.slider}
+          />
+        </View>
+      </Adjustable>
+      <RoundButton
+        icon={PlusIcon}
+        label={t("wind.more")}
+        onPress={() => stepWindSpeed(1)}
+        disabled={disabled || value === MOST_HAND_SET_KN}
+        testID={`${testID}-plus`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10 },
+  track: { flex: 1 },
+  slider: { height: TARGET },
+});

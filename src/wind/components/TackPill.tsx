@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import type { Tack } from "@/engine";
+import { AppText } from "@/ui/AppText";
+import { usePalette } from "@/ui/palette";
+
+const POINTERS: Readonly<Record<Tack, string>> = {
+  port: "M14 1 1 9l13 8z",
+  starboard: "M1 1l13 8-13 8z",
+};
+
+/** The tack in words, in its side's colour, with a pointer at the end that the wind is on. */
+export function TackPill({ tack, label }: { tack: Tack; label: string }): ReactElement {
+  const palette = usePalette();
+  const flexDirection = tack === "port" ? "row" : "row-reverse";
+  return (
+    <View style={[styles.pill, { flexDirection, backgroundColor: palette[tack] }]}>
+      <View aria-hidden testID={`pointer-${tack}`}>
+        <Svg width={15} height={18}>
+          <Path d={POINTERS[tack]} fill={palette.onFill} />
+        </Svg>
+      </View>
+      <AppText kind="heading" color="onFill" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: "center",
+    alignItems: "center",
+    maxWidth: "100%",
+    minHeight: 40,
+    gap: 10,
+    paddingHorizontal: 18,
+    paddingVertical: 4,
+    borderRadius: 20,
+  },
+  label: { textAlign: "center" },
+});

@@ -1,0 +1,73 @@
+import { MOST_HAND_SET_KN, twaFromBearings, wrapAngle, type HeldSpeed } from "@/engine";
+
+import { keepWind } from "./keptWind";
+import { replaceWind, windState, type WindInput } from "./windStore";
+
+const ANGLE_STEP_DEG = 5;
+
+/** Taps on minus or plus that follow each other this closely are one change of wind. */
+const RUN_OF_STEPS_MS = 1500;
+
+let origin: WindInput | null = null;
+let lastStep: { atMs: number; origin: WindInput | null; result: WindInput } | null = null;
+
+function move(change: Parameters<typeof replaceWind>[0]): void {
+  if (windState.now.source === "live") return;
+  if (!windState.moving) origin = windState.now;
+  windState.moving = true;
+  replaceWind(change);
+}
+
+/** The finger has lifted. */
+export function finishChange(): void {
+  if (!windState.moving) return;
+  windState.moving = false;
+  const { twaDeg, twsKn, tack } = windState.now;
+  if (twaDeg !== origin?.twaDeg || twsKn !== origin.twsKn || tack !== origin.tack) {
+    windState.before = origin;
+  }
+  keepWind();
+}
+
+export function dragWindTo(angleDeg: number): void {
+  const twaDeg = wrapAngle(Math.round(angleDeg));
+  if (windState.moving && twaDeg === windState.now.twaDeg) return;
+  move({ source: "drag", twaDeg });
+}
+
+export function slideWindTo(twsKn: number): void {
+  if (twsKn !== windState.now.twsKn) move({ twsKn, overLimit: false });
+}
+
+export function applyForecast(headingDeg: number, windFromDeg: number, speed: HeldSpeed): void {
+  const twaDeg = twaFromBearings(headingDeg, windFromDeg);
+  move({ source: "manual", headingDeg, windFromDeg, twaDeg, ...speed });
+  finishChange();
+}
+
+function step(change: Parameters<typeof replaceWind>[0]): void {
+  const atMs = Date.now();
+  const run =
+    lastStep?.result === windState.now && atMs - lastStep.atMs < RUN_OF_STEPS_MS ? lastStep : null;
+  move(change);
+  if (!windState.moving) return;
+  finishChange();
+  lastStep = { atMs, origin: run?.origin ?? origin, result: windState.now };
+  windState.before = lastStep.origin;
+}
+
+function nextMultiple(value: number, size: number, direction: 1 | -1): number {
+  const steps = direction > 0 ? Math.floor(value / size) : Math.ceil(value / size);
+  return (steps + direction) * size;
+}
+
+export function stepWindSpeed(direction: 1 | -1): void {
+  const nextKn = nextMultiple(windState.now.twsKn, 1, direction);
+  if (nextKn >= 0 && nextKn <= MOST_HAND_SET_KN) step({ twsKn: nextKn, overLimit: false });
+}
+
+/** A positive direction takes the wind clockwise round the boat. */
+export function stepWindAngle(direction: 1 | -1): void {
+  const twaDeg = wrapAngle(nextMultiple(windState.now.twaDeg, ANGLE_STEP_DEG, direction));
+  step({ source: "drag", twaDeg });
+}

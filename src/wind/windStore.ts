@@ -1,0 +1,66 @@
+import { proxy, ref } from "valtio";
+
+import {
+  angleOffBow,
+  pointOfSailAt,
+  tackFor,
+  type HeldSpeed,
+  type Tack,
+  type Wind,
+} from "@/engine";
+import { hapticTick } from "@/ui/tick";
+
+export type WindInput = Wind &
+  HeldSpeed & {
+    /** Where the angle came from. Moving the slider leaves a typed heading true. */
+    readonly source: "drag" | "manual" | "live";
+    /** The one memory of the tack, which stands when the wind is dead ahead or astern. */
+    readonly tack: Tack;
+    /** As last typed. They describe the boat only while the source is "manual". */
+    readonly headingDeg: number | null;
+    readonly windFromDeg: number | null;
+    /** As measured, when live. */
+    readonly awaDeg: number | null;
+    readonly awsKn: number | null;
+    /** Null until the sailor has set a wind. */
+    readonly updatedAt: string | null;
+  };
+
+export const FIRST_WIND: WindInput = {
+  source: "drag",
+  twaDeg: 90,
+  twsKn: 10,
+  overLimit: false,
+  tack: "starboard",
+  headingDeg: null,
+  windFromDeg: null,
+  awaDeg: null,
+  awsKn: null,
+  updatedAt: null,
+};
+
+export type WindState = {
+  now: WindInput;
+  /** The wind before the last finished change, against which Trim marks what to adjust. */
+  before: WindInput | null;
+  /** A finger is on the dial or the slider. */
+  moving: boolean;
+};
+
+// A wind is replaced whole and never edited, so it is held by reference and costs a drag no proxy.
+export const windState = proxy<WindState>({ now: ref(FIRST_WIND), before: null, moving: false });
+
+export function startFrom(wind: WindInput): void {
+  Object.assign(windState, { now: ref(wind), before: null, moving: false });
+}
+
+/** Every change of wind passes here, so that all sources share one tack. */
+export function replaceWind(change: Partial<Omit<WindInput, "tack">>): void {
+  const last = windState.now;
+  const twaDeg = change.twaDeg ?? last.twaDeg;
+  const tack = tackFor(twaDeg, last.tack);
+  windState.now = ref({ ...last, updatedAt: new Date().toISOString(), ...change, tack });
+
+  const newBand = pointOfSailAt(angleOffBow(twaDeg)) !== pointOfSailAt(angleOffBow(last.twaDeg));
+  if (newBand || tack !== last.tack) hapticTick();
+}
