@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { PurchaseResult } from "@/pro/billing";
+import { USES_DEMO_STORE } from "@/pro/chosenBilling";
+import { usePrice } from "@/pro/hooks/usePrice";
+import { askStoreTo, useProActive } from "@/pro/proStore";
+import { AppText } from "@/ui/AppText";
+import { Glyph } from "@/ui/Glyph";
+import { Group } from "@/ui/Group";
+import { CheckIcon } from "@/ui/icons";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { Page } from "@/ui/Page";
+import { Passage } from "@/ui/Passage";
+import { PillButton } from "@/ui/PillButton";
+
+import { DemoStorePanel } from "./DemoStorePanel";
+
+const FEATURES = ["live", "gateways", "once"] as const;
+
+/** With no result yet, the store is still being asked. */
+type Attempt = { action: "buy" | "restore"; result?: PurchaseResult };
+
+type MessageKey = `pro.result.${PurchaseResult}` | "pro.restoreFailed";
+
+function messageKey({ action, result }: Attempt, proActive: boolean): MessageKey | null {
+  // The entitlement has the last word: a pending payment clears, and a purchase can be revoked.
+  if (result === undefined || (result === "success" && !proActive)) return null;
+  if (result === "pending" && proActive) return "pro.result.success";
+  if (result === "failed" && action === "restore") return "pro.restoreFailed";
+  return `pro.result.${result}`;
+}
+
+export function PurchaseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const proActive = useProActive();
+  const price = usePrice();
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const busyWith = attempt?.result === undefined ? attempt?.action : undefined;
+  const message = attempt && messageKey(attempt, proActive);
+
+  const button = (action: Attempt["action"]): ReactElement => (
+    <PillButton
+      label={t(`pro.${action}`)}
+      look={action === "buy" ? "filled" : "outlined"}
+      busy={busyWith === action}
+      disabled={busyWith !== undefined}
+      onPress={() => {
+        setAttempt({ action });
+        void askStoreTo(action).then((result) => setAttempt({ action, result }));
+      }}
+      testID={action}
+    />
+  );
+  const actions = (
+    <>
+      {proActive ? (
+        <PillButton
+          label={t("pro.setUp")}
+          onPress={() => router.replace("/connection")}
+          testID="open-connection"
+        />
+      ) : (
+        button("buy")
+      )}
+      {button("restore")}
+    </>
+  );
+  return (
+    <Page title={t("pro.title")} leave="back" actions={actions} news={message}>
+      {message && (
+        <Notice
+          announce
+          tone={attempt.result === "failed" ? "caution" : "plain"}
+          title={t(message)}
+          testID="purchase-result"
+        />
+      )}
+      <AppText kind="heading">{t(proActive ? "pro.owned" : "pro.intro")}</AppText>
+      <Group>
+        {FEATURES.map((feature) => (
+          <Passage
+            key={feature}
+            lead={<Glyph icon={CheckIcon} color="action" />}
+            text={t(`pro.features.${feature}`)}
+          />
+        ))}
+        <ListRow label={t("pro.price")} value={price} valueTestID="price" />
+      </Group>
+      {USES_DEMO_STORE && <DemoStorePanel />}
+    </Page>
+  );
+}
