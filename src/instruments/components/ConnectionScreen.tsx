@@ -1,0 +1,108 @@
+import { Redirect } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { TRANSPORTS } from "@/instruments/gatewayEntry";
+import type { Gateway } from "@/instruments/gatewayStore";
+import { useGatewayForm } from "@/instruments/hooks/useGatewayForm";
+import { useGatewayTest } from "@/instruments/hooks/useGatewayTest";
+import { connectLink, disconnectLink } from "@/instruments/link";
+import { useLink } from "@/instruments/linkStore";
+import { FORMATS } from "@/instruments/readings";
+import { useProActive } from "@/pro/proStore";
+import { ButtonRow } from "@/ui/ButtonRow";
+import { FormField } from "@/ui/FormField";
+import { Page } from "@/ui/Page";
+import { PillButton } from "@/ui/PillButton";
+import { Segments } from "@/ui/Segments";
+
+import { LinkReport } from "./LinkReport";
+
+function ConnectionForm(): ReactElement {
+  const { t } = useTranslation();
+  const { fields, change, hostError, portError, submit } = useGatewayForm();
+  const test = useGatewayTest();
+  const { state, errorCode } = useLink();
+  const linked = state !== "idle" && state !== "error";
+
+  const withGateway = (use: (gateway: Gateway) => void) => (): void => {
+    const gateway = submit();
+    if (!gateway) return;
+    Keyboard.dismiss();
+    test.clear();
+    use(gateway);
+  };
+
+  const actions = (
+    <ButtonRow>
+      {linked ? (
+        <PillButton
+          label={t("link.disconnect")}
+          look="outlined"
+          onPress={disconnectLink}
+          testID="disconnect"
+        />
+      ) : (
+        <PillButton
+          label={t("link.test")}
+          look="outlined"
+          busy={test.running}
+          onPress={withGateway(test.start)}
+          testID="test"
+        />
+      )}
+      <PillButton
+        label={t("link.connect")}
+        busy={state === "connecting"}
+        onPress={withGateway(connectLink)}
+        testID="connect"
+      />
+    </ButtonRow>
+  );
+  return (
+    <Page title={t("link.title")} leave="back" actions={actions} news={test.outcome ?? errorCode}>
+      <LinkReport test={test.outcome} />
+      <FormField
+        name="host"
+        label={t("link.host")}
+        value={fields.host}
+        onChangeText={(host) => change({ host })}
+        hint={t(fields.transport === "udp" ? "link.hostHintUdp" : "link.hostHint")}
+        error={hostError && t(`link.errors.${hostError}`)}
+        inputMode="url"
+        autoCapitalize="none"
+      />
+      <FormField
+        name="port"
+        label={t("link.port")}
+        value={fields.port}
+        onChangeText={(port) => change({ port })}
+        hint={t("link.portHint")}
+        error={portError && t(`link.errors.${portError}`)}
+        inputMode="numeric"
+      />
+      <Segments
+        label={t("link.transport")}
+        options={TRANSPORTS}
+        labelOf={(transport) => t(`link.transports.${transport}`)}
+        chosen={fields.transport}
+        onChoose={(transport) => change({ transport })}
+        testID="transport"
+      />
+      <Segments
+        label={t("link.format")}
+        options={FORMATS}
+        labelOf={(format) => t(`link.formats.${format}`)}
+        chosen={fields.format}
+        onChoose={(format) => change({ format })}
+        testID="format"
+      />
+    </Page>
+  );
+}
+
+/** The gate is here, not on the row that leads here, so that a direct link meets it too. */
+export function ConnectionScreen(): ReactElement {
+  return useProActive() ? <ConnectionForm /> : <Redirect href="/purchase" />;
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking, Platform } from "react-native";
+
+import type { LinkFault } from "@/instruments/linkStore";
+import { Notice } from "@/ui/Notice";
+import { PillButton } from "@/ui/PillButton";
+
+/** A refused local network looks like any of these, so the hint is worded as a possibility. */
+const MAY_BE_BLOCKED: readonly LinkFault[] = [
+  "refused",
+  "unknownHost",
+  "unreachable",
+  "failed",
+  "silent",
+];
+
+export function FaultNotice({ fault }: { fault: LinkFault }): ReactElement {
+  const { t } = useTranslation();
+  const mayBeBlocked = MAY_BE_BLOCKED.includes(fault);
+  return (
+    <>
+      <Notice
+        announce
+        title={t(`link.fault.${fault}`)}
+        text={mayBeBlocked ? t("link.settingsHint") : undefined}
+        testID="link-fault"
+      />
+      {mayBeBlocked && Platform.OS === "ios" && (
+        <PillButton
+          label={t("link.openSettings")}
+          look="outlined"
+          onPress={() => void Linking.openSettings()}
+        />
+      )}
+    </>
+  );
+}

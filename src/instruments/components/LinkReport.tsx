@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TestOutcome } from "@/instruments/gatewayTest";
+import { useLink } from "@/instruments/linkStore";
+import { Group } from "@/ui/Group";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+
+import { FaultNotice } from "./FaultNotice";
+
+function verdictOf({
+  passed,
+  fault,
+}: TestOutcome): "testPassed" | "testPassedNoWind" | "testFailed" {
+  if (!passed) return "testFailed";
+  return fault ? "testPassedNoWind" : "testPassed";
+}
+
+/** The state of the link, and what the last test found. */
+export function LinkReport({ test }: { test: TestOutcome | null }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { state, lastSentenceAt, errorCode } = useLink();
+  const fault = test ? test.fault : errorCode;
+  const lastSentence =
+    lastSentenceAt === null
+      ? t("link.never")
+      : new Date(lastSentenceAt).toLocaleTimeString(i18n.language);
+  return (
+    <>
+      <Group>
+        <ListRow
+          label={t("link.status")}
+          value={t(`link.state.${state}`)}
+          valueTestID="link-state"
+        />
+        <ListRow label={t("link.lastSentence")} value={lastSentence} valueTestID="last-sentence" />
+      </Group>
+      {test && (
+        <Notice announce tone="plain" title={t(`link.${verdictOf(test)}`)} testID="test-result" />
+      )}
+      {fault && <FaultNotice fault={fault} />}
+    </>
+  );
+}

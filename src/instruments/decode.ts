@@ -1,0 +1,49 @@
+import { checksumHolds } from "./checksum";
+import { bareFrame, wrappedFrame } from "./encodings2000";
+import { readFrame } from "./pgns2000";
+import { OTHER_DATA, OTHER_FORMAT, UNREADABLE, type Decoded, type Format } from "./readings";
+import { readerOf } from "./sentences0183";
+
+export const MOST_LINE_CHARACTERS = 1024;
+
+const SENTENCE_START = /^\$[A-Z\d]{4,6},/;
+const WIND_SENTENCE_START = /^\$(..(MWV|VW[RT])|(PCDIN|MXPGN),01FD02),/;
+const TAG_BLOCK_SOURCE = /[\\,]s:([^,*\\]*)/;
+
+/** The talker and, where a multiplexer has put a tag block in front, the source that it names. */
+function senderOf(line: string, start: number): string {
+  const talker = line.slice(start + 1, start + 3);
+  return start === 0 ? talker : talker + (TAG_BLOCK_SOURCE.exec(line.slice(0, start))?.[1] ?? "");
+}
+
+function decodeSentence(line: string, start: number, format: Format): Decoded {
+  if (!checksumHolds(line, start)) {
+    const sentence = line.slice(start);
+    if (!SENTENCE_START.test(sentence)) return UNREADABLE;
+    return { kind: WIND_SENTENCE_START.test(sentence) ? "badWindChecksum" : "badChecksum" };
+  }
+  const read = readerOf(line.slice(start + 3, start + 7));
+  if (read) return format === "n0183" ? read(line, start + 7, senderOf(line, start)) : OTHER_FORMAT;
+
+  const frame = wrappedFrame(line.slice(start));
+  if (format === "n0183") return frame ? OTHER_FORMAT : OTHER_DATA;
+  return frame ? readFrame(frame) : OTHER_FORMAT;
+}
+
+/** What one line says. It never throws, whatever the line holds. */
+export function decodeLine(line: string, format: Format): Decoded {
+  if (line.length > MOST_LINE_CHARACTERS) return UNREADABLE;
+
+  // The last `$`: what stands before it is a tag block, stray bytes or a sentence cut short.
+  const start = line.lastIndexOf("$");
+  const sentence = start < 0 ? UNREADABLE : decodeSentence(line, start, format);
+  if (sentence !== UNREADABLE) return sentence;
+
+  const frame = bareFrame(line);
+  if (frame) return format === "n2000gw" ? readFrame(frame) : OTHER_FORMAT;
+
+  // AIS sentences open with `!`.
+  const ais = line.indexOf("!AI");
+  if (ais < 0 || !checksumHolds(line, ais)) return UNREADABLE;
+  return format === "n0183" ? OTHER_DATA : OTHER_FORMAT;
+}

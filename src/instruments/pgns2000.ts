@@ -1,0 +1,42 @@
+import { KNOTS_PER, RADIANS_PER_DEGREE } from "@/engine";
+
+import { OTHER_DATA, UNREADABLE, waterSpeedReading, windReading, type Decoded } from "./readings";
+
+/** One NMEA 2000 message. Its bytes are read only when its PGN matters. */
+export type Frame = {
+  readonly pgn: number;
+  readonly address: number;
+  readonly length: number;
+  readonly byteAt: (index: number) => number;
+};
+
+const WIND_PGN = 130306;
+const SPEED_PGN = 128259;
+
+/** From here up, a 16-bit field means "no value". */
+const NO_VALUE = 0xfffd;
+const FULL_TURN = 62832;
+
+/** References 0 and 1 are measured from north, and so are of no use here. */
+const WIND_KINDS = { 2: "apparentWind", 3: "trueWind", 4: "trueWind" } as const;
+
+function wordAt(frame: Frame, index: number): number {
+  const word = frame.byteAt(index) | (frame.byteAt(index + 1) << 8);
+  return word < NO_VALUE ? word : NaN;
+}
+
+const speedKnOf = (frame: Frame): number => (wordAt(frame, 1) / 100) * KNOTS_PER.ms;
+
+function readWindFrame(frame: Frame): Decoded {
+  const kind = WIND_KINDS[(frame.byteAt(5) & 7) as keyof typeof WIND_KINDS];
+  const angle = wordAt(frame, 3);
+  if (kind === undefined || angle > FULL_TURN) return OTHER_DATA;
+  const angleDeg = Math.min(360, angle / 10_000 / RADIANS_PER_DEGREE);
+  return windReading(kind, angleDeg, speedKnOf(frame), String(frame.address));
+}
+
+export function readFrame(frame: Frame): Decoded {
+  if (frame.pgn === WIND_PGN) return frame.length < 6 ? UNREADABLE : readWindFrame(frame);
+  if (frame.pgn !== SPEED_PGN) return OTHER_DATA;
+  return frame.length < 3 ? UNREADABLE : waterSpeedReading(speedKnOf(frame), String(frame.address));
+}

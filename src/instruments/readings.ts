@@ -1,0 +1,56 @@
+import { wrapAngle } from "@/engine";
+
+export const FORMATS = ["n0183", "n2000gw"] as const;
+
+export type Format = (typeof FORMATS)[number];
+
+/** The angle is off the bow, with port negative. */
+export type WindReading = {
+  readonly kind: "trueWind" | "apparentWind";
+  readonly angleDeg: number;
+  readonly speedKn: number;
+  readonly sender: string;
+};
+
+export type WaterSpeedReading = {
+  readonly kind: "waterSpeed";
+  readonly speedKn: number;
+  readonly sender: string;
+};
+
+export type Reading = WindReading | WaterSpeedReading;
+
+/** Why a line gives no reading. Only "otherData" is a valid sentence. */
+export type NoReading = {
+  readonly kind: "otherData" | "otherFormat" | "badChecksum" | "badWindChecksum" | "unreadable";
+};
+
+export type Decoded = Reading | NoReading;
+
+export const OTHER_DATA: NoReading = { kind: "otherData" };
+export const OTHER_FORMAT: NoReading = { kind: "otherFormat" };
+export const UNREADABLE: NoReading = { kind: "unreadable" };
+
+export const MOST_LIVE_KN = 80;
+
+/** Beyond these a figure is a sensor fault. */
+const FAULTY_WIND_KN = 150;
+const FAULTY_WATER_SPEED_KN = 60;
+
+// A blank field arrives as NaN, and fails the range checks.
+
+export function windReading(
+  kind: WindReading["kind"],
+  angleDeg: number,
+  speedKn: number,
+  sender: string,
+): Decoded {
+  const sound = angleDeg >= -180 && angleDeg <= 360 && speedKn >= 0 && speedKn <= FAULTY_WIND_KN;
+  if (!sound) return OTHER_DATA;
+  return { kind, angleDeg: wrapAngle(angleDeg), speedKn: Math.min(speedKn, MOST_LIVE_KN), sender };
+}
+
+export function waterSpeedReading(speedKn: number, sender: string): Decoded {
+  const sound = speedKn >= 0 && speedKn <= FAULTY_WATER_SPEED_KN;
+  return sound ? { kind: "waterSpeed", speedKn, sender } : OTHER_DATA;
+}

@@ -1,0 +1,101 @@
+import { KNOTS_PER } from "@/engine";
+
+import {
+  OTHER_DATA,
+  waterSpeedReading,
+  windReading,
+  type Decoded,
+  type WindReading,
+} from "./readings";
+
+/** Reads the fields that begin at `from`, just after the sentence's type and its comma. */
+type SentenceReader = (line: string, from: number, sender: string) => Decoded;
+
+const KNOTS_PER_UNIT: Readonly<Record<string, number>> = {
+  N: 1,
+  M: KNOTS_PER.ms,
+  K: KNOTS_PER.kmh,
+  S: 1609.344 / 1852,
+};
+
+/** A pattern in which `#` is a number that may be blank, and `_` a field that is passed over. */
+function layout(pattern: string): RegExp {
+  const source = pattern.replaceAll("#", String.raw`([-+]?[\d.]+)?`).replaceAll("_", "[^,*]*");
+  return new RegExp(`${source}(?=[,*])`, "y");
+}
+
+function fieldsOf(pattern: RegExp, line: string, from: number): RegExpExecArray | null {
+  pattern.lastIndex = from;
+  return pattern.exec(line);
+}
+
+/** The first of knots, m/s and km/h that is filled. */
+function firstSpeedKn(kn?: string, ms?: string, kmh?: string): number {
+  if (kn !== undefined) return Number(kn);
+  return ms === undefined ? Number(kmh) * KNOTS_PER.kmh : Number(ms) * KNOTS_PER.ms;
+}
+
+// Angle, reference, speed, unit, and a status that is "A" or left out altogether.
+const MWV = layout(String.raw`#,([RT]),#,([NMKS])(?:,A|(?=\*))`);
+
+/** True and apparent alike are clockwise from the bow, never from north. */
+const readWindAngleAndSpeed: SentenceReader = (line, from, sender) => {
+  const fields = fieldsOf(MWV, line, from);
+  if (!fields) return OTHER_DATA;
+  const speedKn = Number(fields[3]) * (KNOTS_PER_UNIT[fields[4] as string] as number);
+  const kind = fields[2] === "T" ? "trueWind" : "apparentWind";
+  return windReading(kind, Number(fields[1]), speedKn, sender);
+};
+
+// Angle, side, then knots, m/s and km/h, each with its letter.
+const VWR_OR_VWT = layout("#,([LR]),#(?:,N?(?:,#(?:,M?(?:,#)?)?)?)?");
+
+function sidedWindReader(kind: WindReading["kind"]): SentenceReader {
+  return (line, from, sender) => {
+    const fields = fieldsOf(VWR_OR_VWT, line, from);
+    const angleDeg = Number(fields?.[1]);
+    if (!fields || angleDeg < 0 || angleDeg > 180) return OTHER_DATA;
+    const speedKn = firstSpeedKn(fields[3], fields[4], fields[5]);
+    return windReading(kind, fields[2] === "L" ? -angleDeg : angleDeg, speedKn, sender);
+  };
+}
+
+// Two headings with their letters, then knots and km/h.
+const VHW = layout("_,_,_,_,#(?:,N?(?:,#)?)?");
+
+const readSpeedAndHeading: SentenceReader = (line, from, sender) => {
+  const fields = fieldsOf(VHW, line, from);
+  return waterSpeedReading(firstSpeedKn(fields?.[1], undefined, fields?.[2]), sender);
+};
+
+// Water speed ahead, abeam, and their status.
+const VBW = layout("#,_,A");
+
+/** A little sternway, as when stopped head to wind, counts as no way. */
+const MOST_STERNWAY_KN = 3;
+
+const readDualAxisSpeed: SentenceReader = (line, from, sender) => {
+  const aheadKn = Number(fieldsOf(VBW, line, from)?.[1]);
+  return waterSpeedReading(aheadKn <= 0 && aheadKn >= -MOST_STERNWAY_KN ? 0 : aheadKn, sender);
+};
+
+const readApparentSided = sidedWindReader("apparentWind");
+const readTrueSided = sidedWindReader("trueWind");
+
+/** MWD and MDA are left out: their wind is measured from north. */
+export function readerOf(typeAndComma: string): SentenceReader | undefined {
+  switch (typeAndComma) {
+    case "MWV,":
+      return readWindAngleAndSpeed;
+    case "VWR,":
+      return readApparentSided;
+    case "VWT,":
+      return readTrueSided;
+    case "VHW,":
+      return readSpeedAndHeading;
+    case "VBW,":
+      return readDualAxisSpeed;
+    default:
+      return undefined;
+  }
+}
