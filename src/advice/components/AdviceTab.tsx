@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useLiveness } from "@/advice/hooks/useLiveness";
+import { columnStyle } from "@/ui/Scroller";
+import { TabPage } from "@/ui/TabPage";
+
+import { GreyWhenStale, StaleNotice } from "./Staleness";
+
+/** A tab that shows advice. The stale warning is pinned, so that it cannot be scrolled away. */
+export function AdviceTab({ children }: { children: ReactNode }): ReactElement {
+  const stale = useLiveness() === "stale";
+  return (
+    <TabPage>
+      {stale && (
+        <View style={[columnStyle, styles.pinned]}>
+          <StaleNotice />
+        </View>
+      )}
+      <GreyWhenStale>{children}</GreyWhenStale>
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({ pinned: { paddingVertical: 4 } });

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAdvice } from "@/advice/hooks/useAdvice";
+import { usePresentSpeed } from "@/advice/hooks/usePresentSpeed";
+import { AppText } from "@/ui/AppText";
+
+/** The wind that the advice on this screen is for. */
+export function SituationLine(): ReactElement {
+  const { t } = useTranslation();
+  const { pointOfSail, situation } = useAdvice();
+  const speed = usePresentSpeed().text;
+  return (
+    <AppText kind="strong" color="inkSoft" testID="situation">
+      {t("trim.situation", {
+        pointOfSail: t(`pointOfSail.${pointOfSail}`),
+        angle: situation.angleDeg,
+        speed,
+      })}
+    </AppText>
+  );
+}

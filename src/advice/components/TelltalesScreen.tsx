@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TelltalePicture } from "@/advice/drawing/TelltalePicture";
+import { useAdvice } from "@/advice/hooks/useAdvice";
+import { useLimitWords } from "@/advice/hooks/useLimitWords";
+import { mayFeather, TELLTALE_STATES } from "@/engine";
+import { AppText } from "@/ui/AppText";
+import { Group } from "@/ui/Group";
+import { Passage } from "@/ui/Passage";
+import { Scroller } from "@/ui/Scroller";
+import { TitleBar } from "@/ui/TitleBar";
+
+import { AdviceTab } from "./AdviceTab";
+import { SituationLine } from "./SituationLine";
+
+export function TelltalesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { pointOfSail, situation } = useAdvice();
+  const limits = useLimitWords();
+  const footnotes = [t("telltales.key"), t("telltales.hang", limits)];
+  if (situation.furlPct > 0) footnotes.push(t("telltales.rolledAway"));
+  return (
+    <AdviceTab>
+      <Scroller>
+        <TitleBar title={t("tabs.telltales")} />
+        <SituationLine />
+        <AppText>{t("telltales.rule")}</AppText>
+        <Group testID="telltales">
+          {TELLTALE_STATES.map((state) => (
+            <Passage
+              key={state}
+              lead={<TelltalePicture state={state} />}
+              title={t(`telltales.state.${state}`)}
+              text={t(`telltales.${pointOfSail}.${state}.means`)}
+              testID={`telltale-${state}`}
+            >
+              <AppText kind="strong" color="action">
+                {t(`telltales.${pointOfSail}.${state}.action`)}
+              </AppText>
+              {mayFeather(state, situation) && <AppText>{t("telltales.feather")}</AppText>}
+            </Passage>
+          ))}
+        </Group>
+        {footnotes.map((footnote) => (
+          <AppText key={footnote} kind="small" color="inkSoft">
+            {footnote}
+          </AppText>
+        ))}
+      </Scroller>
+    </AdviceTab>
+  );
+}

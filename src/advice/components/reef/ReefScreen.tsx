@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AdviceTab } from "@/advice/components/AdviceTab";
+import { HeldWhileMoving } from "@/advice/components/HeldWhileMoving";
+import { WindSpeedControl } from "@/advice/components/WindSpeedControl";
+import { useAdvice } from "@/advice/hooks/useAdvice";
+import { usePresentSpeed } from "@/advice/hooks/usePresentSpeed";
+import { reefOutlook } from "@/engine";
+import { AppText } from "@/ui/AppText";
+import { Notice } from "@/ui/Notice";
+import { PillButton } from "@/ui/PillButton";
+import { Scroller } from "@/ui/Scroller";
+import { TitleBar } from "@/ui/TitleBar";
+import { WindAge } from "@/wind/components/WindAge";
+
+import { OutlookRows } from "./OutlookRows";
+import { ReefCallCard } from "./ReefCallCard";
+import { ThresholdStrip } from "./ThresholdStrip";
+import { ThresholdTable } from "./ThresholdTable";
+
+export function ReefScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { situation, pointOfSail } = useAdvice();
+  const speed = usePresentSpeed().text;
+  const outlook = reefOutlook(situation);
+  return (
+    <AdviceTab>
+      <Scroller>
+        <TitleBar title={t("tabs.reef")} />
+        {/* The slider comes first, so that nothing that changes with the wind can move it. */}
+        <View style={styles.wind}>
+          <AppText kind="strong" color="inkSoft">
+            {t("reef.course", {
+              pointOfSail: t(`pointOfSail.${pointOfSail}`),
+              angle: situation.angleDeg,
+            })}
+          </AppText>
+          <WindSpeedControl testID="reef-wind" />
+          <AppText kind="heading" style={styles.speed} testID="reef-speed">
+            {speed}
+          </AppText>
+        </View>
+        <HeldWhileMoving>
+          <WindAge />
+          {situation.capHit && <Notice title={t("tips.stayInPort.title")} testID="stay-in-port" />}
+          <ReefCallCard situation={situation} outlook={outlook} />
+          <OutlookRows situation={situation} outlook={outlook} />
+          <AppText kind="small" color="inkSoft">
+            {t("reef.gustsHint")}
+          </AppText>
+          <AppText kind="heading" role="heading" aria-level={2}>
+            {t("reef.thresholds")}
+          </AppText>
+          <ThresholdStrip situation={situation} stage={outlook.stage} />
+          <ThresholdTable boat={situation.boat} course={situation.course} stage={outlook.stage} />
+          <PillButton
+            label={t("reef.stepsTitle")}
+            look="outlined"
+            onPress={() => router.navigate("/reef-steps")}
+            testID="reef-steps"
+          />
+        </HeldWhileMoving>
+      </Scroller>
+    </AdviceTab>
+  );
+}
+
+const styles = StyleSheet.create({ wind: { gap: 6 }, speed: { textAlign: "center" } });

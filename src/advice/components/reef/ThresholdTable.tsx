@@ -1,0 +1,106 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BANDS, COURSES, REEF_COUNTS, reefThresholdsKn, type Boat, type Course } from "@/engine";
+import { useSpeedWords } from "@/settings/hooks/useSpeedWords";
+import { AppText } from "@/ui/AppText";
+import { Group } from "@/ui/Group";
+import { paletteStyles } from "@/ui/paletteStyles";
+
+type CellProps = { text: string; course: Course; current: boolean; testID: string };
+
+function Cell({ text, course, current, testID }: CellProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLook();
+  const color = current ? "onFill" : "ink";
+  return (
+    <View
+      accessible
+      role="cell"
+      aria-label={t(current ? "reef.cellNow" : "reef.cell", {
+        course: t(`reef.${course}`),
+        speed: text,
+      })}
+      style={[styles.cell, current && styles.current]}
+    >
+      <AppText kind="strong" color={color} style={styles.centred} testID={testID}>
+        {text}
+      </AppText>
+      {current && (
+        <AppText kind="small" color={color} testID={`${testID}-now`}>
+          {t("reef.now")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+type ThresholdTableProps = { boat: Boat; course: Course; stage: number };
+
+/** A row for full sail, one for each reef, and a last one for where the reefs run out. */
+export function ThresholdTable({ boat, course, stage }: ThresholdTableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLook();
+  const words = useSpeedWords();
+  const angle = BANDS.broadReach.fromDeg;
+
+  const reefRows = REEF_COUNTS.slice(0, boat.reefPoints + 1).map((reefs) => ({
+    id: String(reefs),
+    label: reefs === 0 ? t("reef.fullSail") : t(`reef.count.${reefs}`),
+  }));
+  const rows = [...reefRows, { id: "out", label: t("reef.runOut") }];
+  const textAt = (row: number, column: Course): string => {
+    const kn = reefThresholdsKn(boat, column)[Math.max(0, row - 1)] as number;
+    return row === 0 ? t("reef.bandUnder", { next: words.edge(kn) }) : words.threshold(kn);
+  };
+
+  return (
+    <Group role="table">
+      <View role="row" style={styles.row}>
+        <View role="cell" style={styles.label} />
+        {COURSES.map((column) => (
+          <View key={column} accessible role="columnheader" style={styles.cell}>
+            <AppText kind="smallStrong" style={styles.centred}>
+              {t(`reef.${column}`)}
+            </AppText>
+            <AppText kind="small" color="inkSoft" style={styles.centred}>
+              {t(`reef.${column}Angles`, { angle })}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {rows.map(({ id, label }, row) => (
+        <View key={id} role="row" style={styles.row}>
+          <View role="rowheader" style={styles.label}>
+            <AppText kind="small">{label}</AppText>
+          </View>
+          {COURSES.map((column) => (
+            <Cell
+              key={column}
+              text={textAt(row, column)}
+              course={column}
+              current={column === course && row === stage}
+              testID={`reef-${id}-${column}`}
+            />
+          ))}
+        </View>
+      ))}
+    </Group>
+  );
+}
+
+const useLook = paletteStyles((palette) => ({
+  row: { flexDirection: "row", padding: 4, paddingLeft: 12 },
+  label: { flex: 0.85, justifyContent: "center" },
+  cell: {
+    flex: 1,
+    minHeight: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: 3,
+    borderRadius: 10,
+  },
+  current: { backgroundColor: palette.action },
+  centred: { textAlign: "center" },
+}));

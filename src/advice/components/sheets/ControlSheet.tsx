@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NoSettings } from "@/advice/components/NoSettings";
+import { SituationLine } from "@/advice/components/SituationLine";
+import { GreyWhenStale, StaleNotice } from "@/advice/components/Staleness";
+import { guideOf, settingKey } from "@/advice/controlWords";
+import { useAdvice } from "@/advice/hooks/useAdvice";
+import { useLimitWords } from "@/advice/hooks/useLimitWords";
+import { CONTROL_IDS, notesFor } from "@/engine";
+import { AppText } from "@/ui/AppText";
+import { GoHome } from "@/ui/GoHome";
+import { Group } from "@/ui/Group";
+import { InfoSheet } from "@/ui/InfoSheet";
+import { Passage } from "@/ui/Passage";
+
+import { ControlGuide } from "./ControlGuide";
+
+export function ControlSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { trim, tack, genoaFurlPct, situation } = useAdvice();
+  const limits = useLimitWords();
+  const control = CONTROL_IDS.find((known) => known === id);
+  if (!control) return <GoHome />;
+
+  const { genoaFurler } = situation.boat;
+  const notes = notesFor(control, situation);
+  return (
+    <InfoSheet title={t(`controls.${guideOf(control, genoaFurler)}.name`)} testID="detail">
+      <StaleNotice />
+      <GreyWhenStale>
+        <SituationLine />
+        {trim ? (
+          <Group>
+            <Passage>
+              <AppText kind="title" testID="detail-setting">
+                {t(settingKey(control, trim), { percent: genoaFurlPct })}
+              </AppText>
+              <AppText testID="detail-why">{t(`why.${trim[control].why}`, limits)}</AppText>
+            </Passage>
+            {notes.length > 0 && (
+              <Passage title={t("detail.notes")} testID="detail-notes">
+                {notes.map((note) => (
+                  <AppText key={note}>{t(`notes.${note}`)}</AppText>
+                ))}
+              </Passage>
+            )}
+          </Group>
+        ) : (
+          <NoSettings title={t("trim.bearAway")} />
+        )}
+        <ControlGuide control={control} genoaFurler={genoaFurler} tack={tack} />
+      </GreyWhenStale>
+    </InfoSheet>
+  );
+}

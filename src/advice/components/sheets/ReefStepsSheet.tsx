@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/ui/AppText";
+import { Group } from "@/ui/Group";
+import { InfoSheet } from "@/ui/InfoSheet";
+import { Passage } from "@/ui/Passage";
+
+const STEPS = ["brief", "fromRun", "closeReach", "ease", "lower", "clew", "finish"] as const;
+
+export function ReefStepsSheet(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <InfoSheet title={t("reef.stepsTitle")} testID="steps-sheet">
+      <AppText color="inkSoft">{t("reef.stepsIntro")}</AppText>
+      <Group>
+        {STEPS.map((step, index) => (
+          <Passage
+            key={step}
+            lead={
+              <AppText kind="strong" color="action">
+                {index + 1}
+              </AppText>
+            }
+            text={t(`reef.steps.${step}`)}
+          />
+        ))}
+      </Group>
+    </InfoSheet>
+  );
+}

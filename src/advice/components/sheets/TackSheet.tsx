@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { GreyWhenStale, StaleNotice } from "@/advice/components/Staleness";
+import { useAdvice } from "@/advice/hooks/useAdvice";
+import { explainTack } from "@/engine";
+import { AppText } from "@/ui/AppText";
+import { Group } from "@/ui/Group";
+import { InfoSheet } from "@/ui/InfoSheet";
+import { Notice } from "@/ui/Notice";
+import { Passage } from "@/ui/Passage";
+import { TackPill } from "@/wind/components/TackPill";
+import { useWind } from "@/wind/hooks/useWind";
+
+export function TackSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { source, headingDeg, windFromDeg } = useWind();
+  const { tack, situation } = useAdvice();
+  const typed = source === "manual" && headingDeg !== null && windFromDeg !== null;
+  const facts = explainTack(situation, typed ? { headingDeg, windFromDeg } : null);
+  return (
+    <InfoSheet title={t("tack.title")} testID="tack-sheet">
+      <StaleNotice />
+      <GreyWhenStale>
+        <TackPill tack={tack} label={t(`tack.name.${tack}`)} />
+        <Group>
+          <Passage
+            text={facts.windSide ? t(`tack.windSide.${facts.windSide}`) : t("tack.noSide")}
+          />
+          <Passage
+            text={facts.boomSide ? t(`tack.boomSide.${facts.boomSide}`) : t("tack.boomAmidships")}
+          />
+          {facts.otherTackDeg !== null && (
+            <Passage
+              text={t("tack.otherHeading", {
+                heading: String(facts.otherTackDeg).padStart(3, "0"),
+              })}
+            />
+          )}
+        </Group>
+        {facts.boomDecides && <Notice title={t("tack.boomDecides")} />}
+        <AppText kind="small" color="inkSoft">
+          {t("tack.noVerdict")}
+        </AppText>
+      </GreyWhenStale>
+    </InfoSheet>
+  );
+}

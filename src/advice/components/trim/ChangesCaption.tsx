@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Changes } from "@/advice/hooks/useChanges";
+import { angleOffBow } from "@/engine";
+import { useSpeedWords } from "@/settings/hooks/useSpeedWords";
+import { AppText } from "@/ui/AppText";
+
+/** Says which wind the marks start from, since the app cannot know how the sails are really set. */
+export function ChangesCaption({
+  changes,
+  reefs,
+}: {
+  changes: Changes;
+  reefs: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const words = useSpeedWords();
+  const { since, newTack, reefsBefore, adjustments } = changes;
+  return (
+    <View testID="changes">
+      {reefsBefore !== reefs && (
+        <AppText kind="smallStrong" color="action">
+          {t("trim.reefsChanged", { from: reefsBefore, to: reefs })}
+        </AppText>
+      )}
+      {Object.keys(adjustments).length > 0 && (
+        <AppText kind="small" color="inkSoft">
+          {t(newTack ? "trim.changedSinceOtherTack" : "trim.changedSince", {
+            angle: angleOffBow(since.twaDeg),
+            speed: words.speed(since),
+          })}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { usePresentSpeed } from "@/advice/hooks/usePresentSpeed";
+import { useSettings } from "@/settings/settingsStore";
+import { AppText } from "@/ui/AppText";
+import { Glyph } from "@/ui/Glyph";
+import { ApparentWindIcon } from "@/ui/icons";
+import { useWindValue } from "@/wind/hooks/useWind";
+
+/** The slider moves by knots, which a Beaufort figure alone would hide. */
+export function KnotsUnderBeaufort(): ReactElement | null {
+  const { text } = usePresentSpeed();
+  if (useSettings().speedUnit !== "bft") return null;
+  return (
+    <AppText kind="smallStrong" style={styles.centred}>
+      {text}
+    </AppText>
+  );
+}
+
+export function ApparentWindKey(): ReactElement {
+  const { t } = useTranslation();
+  const measured = useWindValue((wind) => wind.now.awaDeg !== null);
+  return (
+    <View style={styles.key}>
+      <Glyph icon={ApparentWindIcon} color="outline" size={20} />
+      <AppText kind="small" color="inkSoft" testID="apparent-key">
+        {t(measured ? "trim.apparentMeasured" : "trim.apparentEstimated")}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { textAlign: "center" },
+  key: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+});

@@ -1,0 +1,93 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { SideView } from "@/advice/drawing/SideView";
+import { useAdvice } from "@/advice/hooks/useAdvice";
+import type { TipWording } from "@/engine";
+import { AppText } from "@/ui/AppText";
+import { Glyph } from "@/ui/Glyph";
+import { WarningIcon } from "@/ui/icons";
+import { TARGET } from "@/ui/metrics";
+import { paletteStyles } from "@/ui/paletteStyles";
+import { Tappable } from "@/ui/Tappable";
+
+/** Any taller, and it would reach the ring on a tablet. */
+const MOST_SIDE_VIEW_PX = 92;
+
+/** On a small phone the warnings are below the fold, so a danger also shows beside the boat. */
+function DangerSign({ wording }: { wording: TipWording }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLook();
+  return (
+    <Tappable
+      aria-label={t(`tips.${wording}.title`)}
+      accessibilityHint={t("trim.opensSafety")}
+      onPress={() => router.navigate("/safety")}
+      style={styles.danger}
+      testID="danger-sign"
+    >
+      <Glyph icon={WarningIcon} color="caution" size={26} />
+    </Tappable>
+  );
+}
+
+/** In irons the wind is at the top of the dial, which leaves the foot of it free. */
+function BearAwaySign(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLook();
+  return (
+    <View style={styles.bearAway} testID="bear-away">
+      <AppText kind="heading" color="caution">
+        {t("trim.bearAway")}
+      </AppText>
+    </View>
+  );
+}
+
+export function DialSigns({ dialPx }: { dialPx: number }): ReactElement {
+  const styles = useLook();
+  const { tips, reefs, trim, situation } = useAdvice();
+  const danger = tips.find((tip) => tip.urgency === "danger")?.wording;
+  return (
+    <>
+      <View style={styles.sideView} testID="side-view">
+        <SideView
+          heightPx={Math.min(MOST_SIDE_VIEW_PX, Math.round(dialPx * 0.24))}
+          reefs={reefs}
+          reefPoints={situation.boat.reefPoints}
+          reducePct={situation.reducePct}
+        />
+      </View>
+      {!trim && <BearAwaySign />}
+      {danger && <DangerSign wording={danger} />}
+    </>
+  );
+}
+
+const useLook = paletteStyles((palette) => ({
+  sideView: { position: "absolute", left: 0, bottom: -4, pointerEvents: "none" },
+  bearAway: {
+    position: "absolute",
+    bottom: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: TARGET / 2,
+    borderWidth: 1.5,
+    borderColor: palette.caution,
+    backgroundColor: palette.cautionFill,
+    pointerEvents: "none",
+  },
+  danger: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: TARGET / 2,
+    borderWidth: 1.5,
+    borderColor: palette.caution,
+    backgroundColor: palette.cautionFill,
+  },
+}));

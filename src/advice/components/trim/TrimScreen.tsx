@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AdviceTab } from "@/advice/components/AdviceTab";
+import { HeldWhileMoving } from "@/advice/components/HeldWhileMoving";
+import { WindSpeedControl } from "@/advice/components/WindSpeedControl";
+import { Dial } from "@/advice/drawing/Dial";
+import { useLiveness } from "@/advice/hooks/useLiveness";
+import { dialStagePx, useTrimLayout } from "@/advice/hooks/useTrimLayout";
+import { AppText } from "@/ui/AppText";
+import { PillButton } from "@/ui/PillButton";
+import { Scroller } from "@/ui/Scroller";
+import { WindAge } from "@/wind/components/WindAge";
+
+import { DialSigns } from "./DialSigns";
+import { ApparentWindKey, KnotsUnderBeaufort } from "./DialLegend";
+import { TrimCards } from "./TrimCards";
+import { TrimHeader } from "./TrimHeader";
+
+/** It does not follow the wind itself: its parts do, so that a drag redraws only them. */
+export function TrimScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { dialBeside, dialPx, cardsSideBySide } = useTrimLayout();
+  const byHand = useLiveness() === "byHand";
+
+  const stage = (
+    <View style={[styles.stage, { width: dialStagePx(dialPx) }]}>
+      <Dial sizePx={dialPx} />
+      <DialSigns dialPx={dialPx} />
+    </View>
+  );
+  return (
+    <AdviceTab>
+      <View style={styles.split}>
+        {dialBeside && <View style={styles.fixed}>{stage}</View>}
+        <Scroller
+          style={styles.fill}
+          contentContainerStyle={[styles.column, cardsSideBySide && styles.wide]}
+        >
+          <TrimHeader />
+          {!dialBeside && stage}
+          <ApparentWindKey />
+          <WindSpeedControl testID="wind" />
+          <KnotsUnderBeaufort />
+          <HeldWhileMoving>
+            <WindAge />
+            <PillButton
+              label={t("manual.title")}
+              look="outlined"
+              disabled={!byHand}
+              onPress={() => router.navigate("/manual-input")}
+              testID="manual-input"
+            />
+            {!byHand && (
+              <AppText kind="small" color="inkSoft">
+                {t("link.following")}
+              </AppText>
+            )}
+            <TrimCards sideBySide={cardsSideBySide} />
+            <AppText kind="small" color="inkSoft">
+              {t("disclaimer.short")}
+            </AppText>
+          </HeldWhileMoving>
+        </Scroller>
+      </View>
+    </AdviceTab>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: "row" },
+  fill: { flex: 1 },
+  fixed: { justifyContent: "center", paddingLeft: 8 },
+  stage: { alignSelf: "center", alignItems: "center" },
+  column: { gap: 8, paddingTop: 8 },
+  wide: { maxWidth: 960 },
+});

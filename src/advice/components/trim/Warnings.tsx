@@ -1,0 +1,33 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { topWarnings, type Tip } from "@/engine";
+import { Notice } from "@/ui/Notice";
+
+const Warning = memo(function Warning({ id, wording }: Pick<Tip, "id" | "wording">): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      title={t(`tips.${wording}.title`)}
+      onPress={() => router.navigate("/safety")}
+      hint={t("trim.opensSafety")}
+      testID={`warning-${id}`}
+    />
+  );
+});
+
+export function Warnings({ tips }: { tips: readonly Tip[] }): ReactElement | null {
+  const warnings = topWarnings(tips);
+  if (warnings.length === 0) return null;
+  return (
+    <View style={styles.list}>
+      {warnings.map(({ id, wording }) => (
+        <Warning key={id} id={id} wording={wording} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 6 } });

@@ -1,0 +1,19 @@
+import type { ControlId, Setting, Trim } from "@/engine";
+
+/** Built from the engine's own unions, so that a setting without a text is a type error. */
+export type SettingKey =
+  | { [C in ControlId]: `settings.${C}.${Setting<C>}` }[ControlId]
+  | "settings.main-traveller.windwardNotCritical";
+
+/** Without a furler, the last row is about changing the headsail. */
+export function guideOf(control: ControlId, genoaFurler: boolean): ControlId | "headsail" {
+  return control === "genoa-furl" && !genoaFurler ? "headsail" : control;
+}
+
+/** The text of a control's setting. It takes the furl as `percent`. */
+export function settingKey(control: ControlId, trim: Trim): SettingKey {
+  if (trim[control].why === "travellerLightOffWind") {
+    return "settings.main-traveller.windwardNotCritical";
+  }
+  return `settings.${control}.${trim[control].set}` as SettingKey;
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { G, Line, Path } from "react-native-svg";
+
+import { usePalette } from "@/ui/palette";
+
+import { xy } from "./geometry";
+import { BOW, MAST, type RigPlan } from "./rigPlan";
+
+const MAST_AND_FURLER = `M${xy(MAST)}v-1M${xy(BOW)}h.01`;
+
+/** Sails, spars and lines, as they should stand. */
+export function Rig({ plan, boomTestID }: { plan: RigPlan; boomTestID?: string }): ReactElement {
+  const palette = usePalette();
+  const { boomEnd, pole, preventer } = plan;
+  const cars = `M${xy(plan.travellerCar)}h.01M${xy(plan.leadCar)}h.01`;
+  return (
+    <G fill="none" stroke={palette.ink} strokeLinecap="round" strokeLinejoin="round">
+      <Path d={plan.sheets} strokeWidth={0.8} />
+      <Path d={cars} stroke={palette.action} strokeWidth={4} />
+      {preventer !== "" && (
+        <Path d={preventer} stroke={palette.action} strokeWidth={1.5} testID="preventer-line" />
+      )}
+      {pole !== "" && <Path d={pole} stroke={palette.inkSoft} strokeWidth={2} testID="pole" />}
+      <Path d={plan.genoa} fill={palette.genoaCloth} strokeWidth={1.1} testID="genoa-sail" />
+      <Path d={plan.mainAloft} fill={palette.mainCloth} strokeWidth={1.1} />
+      <Path d={plan.main} fill={palette.mainCloth} strokeWidth={plan.mainAloft ? 0.5 : 1.1} />
+      <Line
+        x1={MAST.x}
+        y1={MAST.y}
+        x2={boomEnd.x}
+        y2={boomEnd.y}
+        strokeWidth={2.2}
+        testID={boomTestID}
+      />
+      <Path d={MAST_AND_FURLER} strokeWidth={4.6} />
+    </G>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+
+import { usePalette } from "@/ui/palette";
+
+import { between, polyline, type Point } from "./geometry";
+
+const WIDTH = 120;
+const HEIGHT = 132;
+
+// Bow to the right.
+const MAIN_TACK: Point = { x: 64, y: 97 };
+const MAIN_HEAD: Point = { x: 64, y: 7 };
+const MAIN_CLEW: Point = { x: 20, y: 97 };
+const GENOA_TACK: Point = { x: 112, y: 104 };
+const GENOA_HEAD: Point = { x: 68.5, y: 12 };
+const GENOA_CLEW: Point = { x: 68, y: 103 };
+
+/** The share of the luff that each reef takes in. */
+const REEF_DEPTH = 0.16;
+
+const HULL = "M5 113 116 109Q113 120 106 126H13Q7 121 5 113Z";
+const COACHROOF = "M40 112 43 106H78L90 110Z";
+const SPARS = "M66 4V107M66 100H18";
+const STAYS = "M66 4 6 113M66 6 115 109";
+
+const triangle = (...corners: Point[]): string => `${polyline(...corners)}Z`;
+
+/** What stands of the main once the given share of it is lowered onto the boom. */
+function mainLoweredBy(share: number): string {
+  return triangle(
+    MAIN_TACK,
+    between(MAIN_HEAD, MAIN_TACK, share),
+    between(MAIN_CLEW, MAIN_TACK, share),
+  );
+}
+
+/** The rows of reef points that are still above the boom. */
+function reefLines(reefs: number, reefPoints: number): string {
+  const lines = Array.from({ length: reefPoints - reefs }, (_, index) => {
+    const { y } = between(MAIN_TACK, MAIN_HEAD, (index + 1) * REEF_DEPTH);
+    const { x } = between(MAIN_CLEW, MAIN_TACK, (reefs + index + 1) * REEF_DEPTH);
+    return polyline({ x: MAIN_TACK.x, y }, { x, y });
+  });
+  return lines.join("");
+}
+
+type SideViewProps = {
+  heightPx: number;
+  reefs: number;
+  reefPoints: number;
+  reducePct: number;
+  children?: ReactNode;
+};
+
+/** The rig from abeam, where a reef shows: the sail that is set, inside the outline of full sail. */
+export function SideView({
+  heightPx,
+  reefs,
+  reefPoints,
+  reducePct,
+  children,
+}: SideViewProps): ReactElement {
+  const palette = usePalette();
+  const kept = 1 - reducePct / 100;
+  const genoa = triangle(
+    GENOA_TACK,
+    between(GENOA_TACK, GENOA_HEAD, kept),
+    between(GENOA_TACK, GENOA_CLEW, kept),
+  );
+  const fullSail = mainLoweredBy(0) + triangle(GENOA_TACK, GENOA_HEAD, GENOA_CLEW);
+  // Lines stay about a pixel wide at any size.
+  const line = Math.max(0.9, HEIGHT / heightPx);
+  return (
+    <View aria-hidden>
+      <Svg width={(heightPx * WIDTH) / HEIGHT} height={heightPx} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <G
+          fill="none"
+          stroke={palette.ink}
+          strokeWidth={line}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Path d={STAYS} stroke={palette.outline} strokeWidth={line / 2} />
+          <Path d={fullSail} stroke={palette.outline} strokeDasharray={[line, 2.5 * line]} />
+          <Path d={genoa} fill={palette.genoaCloth} />
+          <Path d={mainLoweredBy(reefs * REEF_DEPTH)} fill={palette.mainCloth} />
+          <Path
+            d={reefLines(reefs, reefPoints)}
+            stroke={palette.glass}
+            strokeDasharray={[line, 2 * line]}
+          />
+          <Path d={COACHROOF} fill={palette.hull} />
+          <Path d={HULL} fill={palette.deck} />
+          <Path d={SPARS} strokeWidth={1.6 * line} />
+          {reefs > 0 && (
+            <Path d="M62 97H23" stroke={palette.action} strokeWidth={2 + 1.5 * reefs} />
+          )}
+          {children}
+        </G>
+      </Svg>
+    </View>
+  );
+}

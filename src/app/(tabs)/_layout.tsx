@@ -1,0 +1,36 @@
+import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MoreIcon, ReefIcon, SafetyIcon, SailboatIcon, TelltalesIcon } from "@/ui/icons";
+import { TabStrip } from "@/ui/TabStrip";
+
+const TABS = [
+  { route: "index", name: "trim", icon: SailboatIcon },
+  { route: "reef", name: "reef", icon: ReefIcon },
+  { route: "telltales", name: "telltales", icon: TelltalesIcon },
+  { route: "safety", name: "safety", icon: SafetyIcon },
+  { route: "more", name: "more", icon: MoreIcon },
+] as const;
+
+function AppTabs({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const tabs = TABS.map(({ route, name, icon }) => ({
+    label: t(`tabs.${name}`),
+    icon,
+    selected: state.routes[state.index]?.name === route,
+    onPress: () => navigation.navigate(route),
+    testID: `tab-${name}`,
+  }));
+  return <TabStrip tabs={tabs} />;
+}
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs tabBar={(props) => <AppTabs {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,1 @@
+export { TrimScreen as default } from "@/advice/components/trim/TrimScreen";

@@ -1,0 +1,1 @@
+export { ReefScreen as default } from "@/advice/components/reef/ReefScreen";

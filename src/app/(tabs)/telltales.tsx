@@ -1,0 +1,1 @@
+export { TelltalesScreen as default } from "@/advice/components/TelltalesScreen";

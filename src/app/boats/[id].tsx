@@ -1,0 +1,1 @@
+export { BoatEditScreen as default } from "@/boats/components/BoatEditScreen";

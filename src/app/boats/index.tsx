@@ -1,0 +1,1 @@
+export { BoatsScreen as default } from "@/boats/components/BoatsScreen";

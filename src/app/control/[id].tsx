@@ -1,0 +1,1 @@
+export { ControlSheet as default } from "@/advice/components/sheets/ControlSheet";

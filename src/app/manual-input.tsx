@@ -1,0 +1,1 @@
+export { ManualInputScreen as default } from "@/wind/components/ManualInputScreen";

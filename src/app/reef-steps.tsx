@@ -1,0 +1,1 @@
+export { ReefStepsSheet as default } from "@/advice/components/sheets/ReefStepsSheet";

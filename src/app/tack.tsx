@@ -1,0 +1,1 @@
+export { TackSheet as default } from "@/advice/components/sheets/TackSheet";

@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useActiveBoat } from "@/boats/hooks/useBoats";
+import { useLink } from "@/instruments/linkStore";
+import { useProActive } from "@/pro/proStore";
+import { LanguagePicker } from "@/settings/components/LanguagePicker";
+import { UnitPicker } from "@/settings/components/UnitPicker";
+import { chooseSpeedUnit, useSettings } from "@/settings/settingsStore";
+import { Group } from "@/ui/Group";
+import { ListRow } from "@/ui/ListRow";
+import { Passage } from "@/ui/Passage";
+import { Scroller } from "@/ui/Scroller";
+import { TabPage } from "@/ui/TabPage";
+import { TitleBar } from "@/ui/TitleBar";
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { speedUnit } = useSettings();
+  const boat = useActiveBoat();
+  const proActive = useProActive();
+  const { state } = useLink();
+  return (
+    <TabPage>
+      <Scroller>
+        <TitleBar title={t("tabs.more")} />
+        <Group>
+          <ListRow
+            label={t("boats.title")}
+            value={boat?.name ?? t("boats.defaultName")}
+            onPress={() => router.navigate("/boats")}
+            testID="boats"
+          />
+          <ListRow
+            label={t("pro.title")}
+            value={t(proActive ? "pro.active" : "pro.inactive")}
+            onPress={() => router.navigate("/purchase")}
+            testID="pro"
+          />
+          <ListRow
+            label={t("link.title")}
+            value={t(`link.state.${state}`)}
+            onPress={() => router.navigate(proActive ? "/connection" : "/purchase")}
+            testID="connection"
+          />
+        </Group>
+        <LanguagePicker />
+        <UnitPicker
+          label={t("more.units")}
+          chosen={speedUnit}
+          onChoose={chooseSpeedUnit}
+          testID="speed-unit"
+        />
+        <Group>
+          <Passage title={t("disclaimer.title")} text={t("disclaimer.full")} />
+          <Passage title={t("privacy.title")} text={t("privacy.text")} testID="privacy" />
+        </Group>
+      </Scroller>
+    </TabPage>
+  );
+}
