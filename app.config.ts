@@ -1,0 +1,64 @@
+import type { ExpoConfig } from "expo/config";
+
+import localNetworkTexts from "./src/i18n/locales/localNetwork.json";
+
+const APP_ID = "app.sailtrimadvisor";
+const BRAND_BLUE = "#0646A8";
+
+// iOS delivers UDP broadcasts only with an entitlement that Apple grants on request.
+const hasMulticastGrant = process.env.IOS_MULTICAST === "1";
+
+const config: ExpoConfig = {
+  name: "Sail Trim Advisor",
+  slug: "sail-trim-advisor",
+  version: "1.0.0",
+  scheme: "sailtrim",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  locales: Object.fromEntries(
+    Object.entries(localNetworkTexts).map(([language, text]) => [
+      language,
+      { ios: { NSLocalNetworkUsageDescription: text } },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocalNetworkUsageDescription: localNetworkTexts.en },
+    entitlements: hasMulticastGrant ? { "com.apple.developer.networking.multicast": true } : {},
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_BLUE },
+    allowBackup: false,
+    // Expo's template and libraries ask for these; the app uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: BRAND_BLUE,
+        dark: { backgroundColor: "#000000" },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;
