@@ -1,0 +1,132 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+import { ALL_ROUTES } from "../tests/support/screens";
+import { layoutFaults } from "./support/layoutFaults";
+import { expect, test } from "./support/sailor";
+
+const SCENE = {
+  wind: [-172, 30],
+  pro: true,
+  boats: [{ name: "Wanderer of the Western Approaches Again" }, {}],
+};
+
+const SIZES = [
+  [320, 568],
+  [390, 844],
+  [844, 390],
+  [568, 320],
+  [820, 1180],
+  [1180, 820],
+];
+
+for (const [width, height] of SIZES) {
+  for (const textScale of [1, 2]) {
+    test(`${width}x${height} with text at ${textScale}x: nothing is cut off, overlapping or out of reach`, async ({
+      sailor,
+      page,
+    }) => {
+      await page.setViewportSize({ width, height });
+      const browser = await page.context().newCDPSession(page);
+      await browser.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
+      await sailor.open({ ...SCENE, language: "de", speedUnit: "ms" }, "/reef");
+      await expect(sailor.get("reef-1-upwind")).toHaveCSS("font-size", `${17 * textScale}px`);
+      for (const route of ALL_ROUTES) {
+        await sailor.visit(route);
+        expect
+          .soft(await page.evaluate(layoutFaults, { wholeWords: textScale === 1 }), route)
+          .toEqual([]);
+      }
+    });
+  }
+}
+
+test("with a keyboard's worth of the screen gone, each field and its button can still be seen", async ({
+  sailor,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 300 });
+  await sailor.open({ pro: true });
+  for (const [route, field, button] of [
+    ["/manual-input", "speed-field", "apply"],
+    ["/boats/new", "length-field", "save"],
+    ["/connection", "port-field", "connect"],
+  ]) {
+    await sailor.visit(route);
+    for (const testID of [field, button]) {
+      await sailor.get(testID).scrollIntoViewIfNeeded();
+      await expect(sailor.get(testID)).toBeInViewport({ ratio: 0.95 });
+    }
+  }
+});
+
+async function axeFindings(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ rules: { "color-contrast-enhanced": { enabled: true } } })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`),
+  );
+}
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test.describe(colorScheme, () => {
+    test.use({ colorScheme });
+
+    test("axe finds nothing on any screen, with contrast held to 7:1", async ({ sailor, page }) => {
+      await sailor.open(SCENE);
+      for (const route of ALL_ROUTES) {
+        await sailor.visit(route);
+        expect.soft(await axeFindings(page), route).toEqual([]);
+      }
+    });
+
+    test("axe finds nothing in first run, errors, a question, or tabs reached by tapping", async ({
+      sailor,
+      page,
+    }) => {
+      await sailor.visit("/");
+      for (const steps of [
+        [],
+        ["accept"],
+        ["save"],
+        ["skip", "wind-plus"],
+        ["tab-reef"],
+        ["tab-more", "boats"],
+        ["add-boat", "furler-false", "back"],
+      ]) {
+        await sailor.tap(...steps);
+        await page.mouse.move(0, 0);
+        expect.soft(await axeFindings(page), steps.join()).toEqual([]);
+      }
+    });
+  });
+}
+
+test("the dial and the slider work by keyboard, and say what they show", async ({
+  sailor,
+  page,
+}) => {
+  await sailor.open({ wind: [175, 15] });
+  const dial = page.getByRole("slider", { name: "Wind direction" });
+  await dial.press("ArrowRight");
+  await dial.press("ArrowRight");
+  await expect(dial).toHaveAttribute("aria-valuetext", "175°, Port tack, Running");
+  const slider = page.getByRole("slider", { name: "Wind speed" });
+  await slider.press("ArrowUp");
+  await expect(slider).toHaveAttribute("aria-valuetext", "16 kn");
+});
+
+test("tabs and choices work by keyboard", async ({ sailor }) => {
+  await sailor.open();
+  await sailor.get("tab-more").press("Enter");
+  await sailor.get("speed-unit-ms").press("Enter");
+  await expect(sailor.get("speed-unit-ms")).toBeChecked();
+});
+
+test("with reduced motion, nothing is animated", async ({ sailor, page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await sailor.open();
+  await sailor.drag(10);
+  await sailor.tap("tack", "close", "tab-reef");
+  expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+});

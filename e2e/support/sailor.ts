@@ -1,0 +1,87 @@
+import { test as base, expect, type Page } from "@playwright/test";
+
+import { storedFor, type Scene } from "../../tests/support/stored";
+
+export { expect };
+
+/** The app in a browser page, driven as a sailor would. */
+export class Sailor {
+  constructor(readonly page: Page) {}
+
+  /** Starts past first run. What is stored later survives a reload. */
+  async open(scene: Scene = {}, url = "/") {
+    await this.page.addInitScript((stored) => {
+      if (localStorage.length === 0) Object.assign(localStorage, stored);
+    }, storedFor(scene));
+    await this.visit(url);
+  }
+
+  async visit(url: string) {
+    await this.page.goto(url);
+    await this.page.getByRole("heading").first().waitFor();
+  }
+
+  get(testID: string) {
+    return this.page.getByTestId(testID).filter({ visible: true });
+  }
+
+  async tap(...testIDs: string[]) {
+    for (const testID of testIDs) await this.get(testID).click();
+  }
+
+  async type(fields: Record<string, string | number>) {
+    for (const [name, value] of Object.entries(fields))
+      await this.get(`${name}-field`).fill(String(value));
+  }
+
+  async enterWind(heading: number, windFrom: number, speed: number) {
+    await this.tap("manual-input");
+    await this.type({ heading, "wind-from": windFrom, speed });
+    await this.tap("apply");
+  }
+
+  async sees(texts: Record<string, string | RegExp>) {
+    for (const [testID, text] of Object.entries(texts))
+      await expect(this.get(testID)).toHaveText(text);
+  }
+
+  /** A point on the dial, at an angle from the bow and a share of the ring's radius. */
+  async onDial(deg: number, share = 1) {
+    const box = await this.get("wind-dial").boundingBox();
+    const radius = (box.width / 2 - 24) * share;
+    return {
+      x: box.x + box.width / 2 + radius * Math.sin((deg * Math.PI) / 180),
+      y: box.y + box.height / 2 - radius * Math.cos((deg * Math.PI) / 180),
+    };
+  }
+
+  async mouseTo(deg: number) {
+    const { x, y } = await this.onDial(deg);
+    await this.page.mouse.move(x, y);
+  }
+
+  async drag(...degs: number[]) {
+    await this.mouseTo(degs[0]);
+    await this.page.mouse.down();
+    for (const deg of degs) await this.mouseTo(deg);
+    await this.page.mouse.up();
+  }
+
+  /** Degrees off the centreline, positive to starboard, as drawn. */
+  boomDeg() {
+    return this.page.getByTestId("boom").evaluate((line: SVGLineElement) => {
+      const across = line.x2.baseVal.value - line.x1.baseVal.value;
+      return (Math.atan2(across, line.y2.baseVal.value - line.y1.baseVal.value) * 180) / Math.PI;
+    });
+  }
+}
+
+/** Every test also fails on an uncaught error in the page. */
+export const test = base.extend<{ sailor: Sailor }>({
+  sailor: async ({ page }, provide) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    await provide(new Sailor(page));
+    expect(errors).toEqual([]);
+  },
+});
