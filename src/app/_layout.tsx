@@ -1,6 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from "expo-router";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement } from "react";
+import { enableScreens } from "react-native-screens";
 
 import { loadStores } from "@/launch";
 import { CrashScreen } from "@/more/components/CrashScreen";
@@ -12,6 +13,9 @@ import { AppTheme } from "@/ui/AppTheme";
 
 // This has to run before the first render, or the splash gives way to an empty screen.
 void preventAutoHideAsync();
+
+// Already so on a phone. In a browser it stops hidden tabs from being painted on every frame.
+enableScreens();
 
 export const unstable_settings = {
   // A screen that is opened by a link still has the tabs behind it.

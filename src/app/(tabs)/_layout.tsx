@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MoreIcon, ReefIcon, SafetyIcon, SailboatIcon, TelltalesIcon } from "@/ui/icons";
+import { TabScene } from "@/ui/TabScene";
 import { TabStrip } from "@/ui/TabStrip";
 
 const TABS = [
@@ -27,7 +28,11 @@ function AppTabs({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export default function TabsLayout(): ReactElement {
   return (
-    <Tabs tabBar={(props) => <AppTabs {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={(props) => <AppTabs {...props} />}
+      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

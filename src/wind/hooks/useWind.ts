@@ -1,8 +1,7 @@
-import { useRoute } from "expo-router";
-import { useNavigationState } from "expo-router/react-navigation";
-import { useSyncExternalStore } from "react";
+import { useContext, useSyncExternalStore } from "react";
 import { subscribe } from "valtio";
 
+import { ShownContext } from "@/ui/TabScene";
 import { windState, type WindInput, type WindState } from "@/wind/windStore";
 
 const follow = (onChange: () => void): (() => void) => subscribe(windState, onChange);
@@ -13,8 +12,7 @@ const ignore = (): (() => void) => () => {};
  * drag redraws one tab only; it catches up in the render that shows it again.
  */
 export function useWindValue<T>(pick: (state: Readonly<WindState>) => T): T {
-  const { key } = useRoute();
-  const shown = useNavigationState((state) => state.routes[state.index]?.key === key);
+  const shown = useContext(ShownContext);
   return useSyncExternalStore(shown ? follow : ignore, () => pick(windState));
 }
 
