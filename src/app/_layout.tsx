@@ -1,6 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from "expo-router";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { loadStores } from "@/launch";
@@ -15,7 +16,7 @@ import { AppTheme } from "@/ui/AppTheme";
 void preventAutoHideAsync();
 
 // Already so on a phone. In a browser it stops hidden tabs from being painted on every frame.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 export const unstable_settings = {
   // A screen that is opened by a link still has the tabs behind it.
