@@ -57,7 +57,7 @@ export {
   thresholdFigure,
   type HeldSpeed,
   type LinearUnit,
-  type SpeedUnit,
+  type WindUnit,
 } from "./units";
 export { WIND_LIMITS_KN } from "./windLimits";
 export { addHeadwind } from "./windTriangle";

@@ -2,10 +2,10 @@ import { beaufortForce, beaufortMidpointKn, TOP_FORCE } from "./beaufort";
 
 export const SPEED_UNITS = ["kn", "ms", "kmh", "bft"] as const;
 
-export type SpeedUnit = (typeof SPEED_UNITS)[number];
+export type WindUnit = (typeof SPEED_UNITS)[number];
 
 /** The units that are a plain multiple of a knot. */
-export type LinearUnit = Exclude<SpeedUnit, "bft">;
+export type LinearUnit = Exclude<WindUnit, "bft">;
 
 export const KNOTS_PER: Readonly<Record<LinearUnit, number>> = {
   kn: 1,
@@ -19,7 +19,7 @@ const FIGURES_PER_UNIT: Readonly<Record<LinearUnit, number>> = { kn: 10, ms: 10,
 /** A wind set by hand stops here. */
 export const MOST_HAND_SET_KN = 50;
 
-export const MOST_ENTERED: Readonly<Record<SpeedUnit, number>> = {
+export const MOST_ENTERED: Readonly<Record<WindUnit, number>> = {
   kn: 50,
   ms: 50,
   kmh: 92,
@@ -41,7 +41,7 @@ export function holdAtLimit(kn: number): HeldSpeed {
   return { twsKn: Math.min(rounded, MOST_HAND_SET_KN), overLimit: rounded > MOST_HAND_SET_KN };
 }
 
-export function enteredKnots(figure: number, unit: SpeedUnit): HeldSpeed {
+export function enteredKnots(figure: number, unit: WindUnit): HeldSpeed {
   return holdAtLimit(unit === "bft" ? beaufortMidpointKn(figure) : figure * KNOTS_PER[unit]);
 }
 
@@ -65,7 +65,7 @@ export function thresholdFigure(kn: number, unit: LinearUnit): number {
  */
 export function speedFigure(
   kn: number,
-  unit: SpeedUnit,
+  unit: WindUnit,
   thresholdsKn: readonly number[] = [],
 ): number {
   if (unit === "bft") return beaufortForce(kn);

@@ -1,14 +1,14 @@
 import * as v from "valibot";
 import { proxy, useSnapshot } from "valtio";
 
-import { SPEED_UNITS, type SpeedUnit } from "@/engine";
+import { SPEED_UNITS, type WindUnit } from "@/engine";
 import { deviceLanguage, LANGUAGES, type Language } from "@/i18n/languages";
 import { speak } from "@/i18n/speak";
 import { loadAndKeep } from "@/storage";
 
 type AppSettings = {
   language: Language;
-  speedUnit: SpeedUnit;
+  speedUnit: WindUnit;
   activeBoatId: string | null;
   disclaimerAccepted: boolean;
 };
@@ -46,7 +46,7 @@ export function chooseLanguage(language: Language): void {
   speak(language);
 }
 
-export function chooseSpeedUnit(unit: SpeedUnit): void {
+export function chooseSpeedUnit(unit: WindUnit): void {
   settingsState.speedUnit = unit;
 }
 

@@ -1,4 +1,4 @@
-import { enteredKnots, MOST_ENTERED, type HeldSpeed, type SpeedUnit } from "@/engine";
+import { enteredKnots, MOST_ENTERED, type HeldSpeed, type WindUnit } from "@/engine";
 import { readTypedNumber, type Entry } from "@/i18n/typedNumber";
 
 type BearingError =
@@ -9,7 +9,7 @@ type SpeedError =
 
 const DEGREE_SIGNS = ["", "°", "度"];
 
-const UNIT_SPELLINGS: Readonly<Record<SpeedUnit, readonly string[]>> = {
+const UNIT_SPELLINGS: Readonly<Record<WindUnit, readonly string[]>> = {
   kn: [
     "kn",
     "kt",
@@ -38,7 +38,7 @@ export function readBearing(text: string): Entry<number, BearingError> {
   return typed.value < 0 || typed.value > 359 ? { error: "bearingRange" } : { value: typed.value };
 }
 
-export function readSpeed(text: string, unit: SpeedUnit): Entry<HeldSpeed, SpeedError> {
+export function readSpeed(text: string, unit: WindUnit): Entry<HeldSpeed, SpeedError> {
   if (text.trim() === "") return { error: "speedEmpty" };
   const typed = readTypedNumber(text);
   if (!typed) return { error: "speedNotNumber" };

@@ -5,7 +5,7 @@ import { useAdvice } from "@/advice/hooks/useAdvice";
 import { useLimitWords } from "@/advice/hooks/useLimitWords";
 import { headsailFor } from "@/engine";
 import { AppText } from "@/ui/AppText";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { Scroller } from "@/ui/Scroller";
 import { TitleBar } from "@/ui/TitleBar";
 
@@ -25,7 +25,7 @@ export function SafetyScreen(): ReactElement {
         <TitleBar title={t("tabs.safety")} />
         <SituationLine />
         {tips.map(({ id, urgency, wording }) => (
-          <Notice
+          <Callout
             key={id}
             tone={urgency === "hint" ? "plain" : "caution"}
             title={t(`tips.${wording}.title`)}

@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLiveness } from "@/advice/hooks/useLiveness";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { greyedOut, PaletteContext, usePalette } from "@/ui/palette";
 
 /** The warning that stands over stale advice. */
 export function StaleNotice(): ReactElement | null {
   const { t } = useTranslation();
   if (useLiveness() !== "stale") return null;
-  return <Notice announce title={t("link.stale")} testID="stale" />;
+  return <Callout announce title={t("link.stale")} testID="stale" />;
 }
 
 /** Greys the advice inside it while the instrument data is stale. */

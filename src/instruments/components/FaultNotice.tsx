@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 
 import type { LinkFault } from "@/instruments/linkStore";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { PillButton } from "@/ui/PillButton";
 
 /** A refused local network looks like any of these, so the hint is worded as a possibility. */
@@ -20,7 +20,7 @@ export function FaultNotice({ fault }: { fault: LinkFault }): ReactElement {
   const mayBeBlocked = MAY_BE_BLOCKED.includes(fault);
   return (
     <>
-      <Notice
+      <Callout
         announce
         title={t(`link.fault.${fault}`)}
         text={mayBeBlocked ? t("link.settingsHint") : undefined}

@@ -5,7 +5,7 @@ import type { TestOutcome } from "@/instruments/gatewayTest";
 import { useLink } from "@/instruments/linkStore";
 import { Group } from "@/ui/Group";
 import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 
 import { FaultNotice } from "./FaultNotice";
 
@@ -37,7 +37,7 @@ export function LinkReport({ test }: { test: TestOutcome | null }): ReactElement
         <ListRow label={t("link.lastSentence")} value={lastSentence} valueTestID="last-sentence" />
       </Group>
       {test && (
-        <Notice announce tone="plain" title={t(`link.${verdictOf(test)}`)} testID="test-result" />
+        <Callout announce tone="plain" title={t(`link.${verdictOf(test)}`)} testID="test-result" />
       )}
       {fault && <FaultNotice fault={fault} />}
     </>

@@ -7,7 +7,7 @@ import { useActiveBoat } from "@/boats/hooks/useBoats";
 import { LanguagePicker } from "@/settings/components/LanguagePicker";
 import { acceptDisclaimer, useSettings } from "@/settings/settingsStore";
 import { AppText } from "@/ui/AppText";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { Page } from "@/ui/Page";
 import { PillButton } from "@/ui/PillButton";
 
@@ -23,7 +23,7 @@ function Welcome({ onDone }: FirstRunProps): ReactElement {
   return (
     <Page title={t("appName")}>
       <LanguagePicker />
-      <Notice title={t("disclaimer.title")} text={t("disclaimer.full")} />
+      <Callout title={t("disclaimer.title")} text={t("disclaimer.full")} />
       <PillButton label={t("firstRun.accept")} onPress={accept} testID="accept" />
     </Page>
   );

@@ -6,7 +6,7 @@ import { useSnapshot } from "valtio";
 
 import { dismissTrouble, retryFailedSaves, storageState } from "@/storage";
 import { CloseIcon } from "@/ui/icons";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { paletteStyles } from "@/ui/paletteStyles";
 import { PillButton } from "@/ui/PillButton";
 import { RoundButton } from "@/ui/RoundButton";
@@ -23,7 +23,7 @@ export function StorageNotice(): ReactElement | null {
     <SafeAreaView edges={EDGES} style={styles.banner}>
       <ScrollView contentContainerStyle={styles.row}>
         <View style={styles.message}>
-          <Notice announce title={t(`trouble.${trouble}`)} testID="storage-trouble" />
+          <Callout announce title={t(`trouble.${trouble}`)} testID="storage-trouble" />
           {trouble === "saveFailed" && (
             <PillButton
               label={t("trouble.retry")}

@@ -11,7 +11,7 @@ import { Glyph } from "@/ui/Glyph";
 import { Group } from "@/ui/Group";
 import { CheckIcon } from "@/ui/icons";
 import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { Page } from "@/ui/Page";
 import { Passage } from "@/ui/Passage";
 import { PillButton } from "@/ui/PillButton";
@@ -71,7 +71,7 @@ export function PurchaseScreen(): ReactElement {
   return (
     <Page title={t("pro.title")} leave="back" actions={actions} news={message}>
       {message && (
-        <Notice
+        <Callout
           announce
           tone={attempt.result === "failed" ? "caution" : "plain"}
           title={t(message)}

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SPEED_UNITS, type SpeedUnit } from "@/engine";
+import { SPEED_UNITS, type WindUnit } from "@/engine";
 import { Segments } from "@/ui/Segments";
 
 type UnitPickerProps = {
   label: string;
-  chosen: SpeedUnit;
-  onChoose: (unit: SpeedUnit) => void;
+  chosen: WindUnit;
+  onChoose: (unit: WindUnit) => void;
   testID: string;
 };
 

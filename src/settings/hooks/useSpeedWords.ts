@@ -6,7 +6,7 @@ import {
   thresholdFigure,
   type HeldSpeed,
   type LinearUnit,
-  type SpeedUnit,
+  type WindUnit,
 } from "@/engine";
 import { useFigure } from "@/i18n/useFigure";
 import { useSettings } from "@/settings/settingsStore";
@@ -35,7 +35,7 @@ export function useSpeedWords(): SpeedWords {
   const unit = useSettings().speedUnit;
   const fineUnit = unit === "bft" ? "kn" : unit;
 
-  const inUnit = (shown: SpeedUnit, speed: HeldSpeed, thresholdsKn?: readonly number[]): string =>
+  const inUnit = (shown: WindUnit, speed: HeldSpeed, thresholdsKn?: readonly number[]): string =>
     write(speedFigure(speed.twsKn, shown, thresholdsKn)) + (speed.overLimit ? "+" : "");
   const withSymbol = (figure: string): string =>
     t("units.speed", { figure, symbol: t(`units.symbol.${fineUnit}`) });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { useMinuteClock } from "@/wind/hooks/useMinuteClock";
 import { useWindValue } from "@/wind/hooks/useWind";
 
@@ -26,5 +26,5 @@ export function WindAge(): ReactElement | null {
   const minutes = (nowMs - Date.parse(updatedAt)) / 60_000;
   if (minutes <= OLD_AFTER_MINUTES) return null;
   const [key, age] = inLargestUnit(minutes);
-  return <Notice title={t(`wind.${key}`, { figure: Math.floor(age) })} testID="wind-age" />;
+  return <Callout title={t(`wind.${key}`, { figure: Math.floor(age) })} testID="wind-age" />;
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { speedFigure, type HeldSpeed, type SpeedUnit } from "@/engine";
+import { speedFigure, type HeldSpeed, type WindUnit } from "@/engine";
 import { useFigure } from "@/i18n/useFigure";
 import { settingsState } from "@/settings/settingsStore";
 import { readBearing, readSpeed } from "@/wind/windEntry";
@@ -17,8 +17,8 @@ export type WindForm = {
   heading: Field<ReturnType<typeof readBearing>>;
   windFrom: Field<ReturnType<typeof readBearing>>;
   speed: Field<ReturnType<typeof readSpeed>>;
-  unit: SpeedUnit;
-  setUnit: (unit: SpeedUnit) => void;
+  unit: WindUnit;
+  setUnit: (unit: WindUnit) => void;
 };
 
 function useBearingField(lastDeg: number | null): WindForm["heading"] {

@@ -10,7 +10,7 @@ import { useAdvice } from "@/advice/hooks/useAdvice";
 import { usePresentSpeed } from "@/advice/hooks/usePresentSpeed";
 import { reefOutlook } from "@/engine";
 import { AppText } from "@/ui/AppText";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { PillButton } from "@/ui/PillButton";
 import { Scroller } from "@/ui/Scroller";
 import { TitleBar } from "@/ui/TitleBar";
@@ -45,7 +45,7 @@ export function ReefScreen(): ReactElement {
         </View>
         <HeldWhileMoving>
           <WindAge />
-          {situation.capHit && <Notice title={t("tips.stayInPort.title")} testID="stay-in-port" />}
+          {situation.capHit && <Callout title={t("tips.stayInPort.title")} testID="stay-in-port" />}
           <ReefCallCard situation={situation} outlook={outlook} />
           <OutlookRows situation={situation} outlook={outlook} />
           <AppText kind="small" color="inkSoft">

@@ -8,9 +8,9 @@ import { AppText } from "@/ui/AppText";
 import { Group } from "@/ui/Group";
 import { paletteStyles } from "@/ui/paletteStyles";
 
-type CellProps = { text: string; course: Course; current: boolean; testID: string };
+type ThresholdCellProps = { text: string; course: Course; current: boolean; testID: string };
 
-function Cell({ text, course, current, testID }: CellProps): ReactElement {
+function ThresholdCell({ text, course, current, testID }: ThresholdCellProps): ReactElement {
   const { t } = useTranslation();
   const styles = useLook();
   const color = current ? "onFill" : "ink";
@@ -76,7 +76,7 @@ export function ThresholdTable({ boat, course, stage }: ThresholdTableProps): Re
             <AppText kind="small">{label}</AppText>
           </View>
           {COURSES.map((column) => (
-            <Cell
+            <ThresholdCell
               key={column}
               text={textAt(row, column)}
               course={column}

@@ -7,7 +7,7 @@ import { explainTack } from "@/engine";
 import { AppText } from "@/ui/AppText";
 import { Group } from "@/ui/Group";
 import { InfoSheet } from "@/ui/InfoSheet";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 import { Passage } from "@/ui/Passage";
 import { TackPill } from "@/wind/components/TackPill";
 import { useWind } from "@/wind/hooks/useWind";
@@ -38,7 +38,7 @@ export function TackSheet(): ReactElement {
             />
           )}
         </Group>
-        {facts.boomDecides && <Notice title={t("tack.boomDecides")} />}
+        {facts.boomDecides && <Callout title={t("tack.boomDecides")} />}
         <AppText kind="small" color="inkSoft">
           {t("tack.noVerdict")}
         </AppText>

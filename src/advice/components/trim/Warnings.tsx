@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { topWarnings, type Tip } from "@/engine";
-import { Notice } from "@/ui/Notice";
+import { Callout } from "@/ui/Callout";
 
 const Warning = memo(function Warning({ id, wording }: Pick<Tip, "id" | "wording">): ReactElement {
   const { t } = useTranslation();
   return (
-    <Notice
+    <Callout
       title={t(`tips.${wording}.title`)}
       onPress={() => router.navigate("/safety")}
       hint={t("trim.opensSafety")}

@@ -8,7 +8,7 @@ import { CARD_RADIUS, GAP } from "./metrics";
 import { paletteStyles } from "./paletteStyles";
 import { Tappable } from "./Tappable";
 
-type NoticeProps = {
+type CalloutProps = {
   title: string;
   text?: string;
   tone?: "caution" | "plain";
@@ -20,7 +20,7 @@ type NoticeProps = {
   testID?: string;
 };
 
-export function Notice(props: NoticeProps): ReactElement {
+export function Callout(props: CalloutProps): ReactElement {
   const { title, text, tone = "caution", announce, onPress, hint, testID } = props;
   const styles = useLook();
   const color = tone === "caution" ? "caution" : "ink";
