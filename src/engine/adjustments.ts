@@ -77,6 +77,8 @@ export function adjustmentsBetween(before: TrimAdvice, after: TrimAdvice): Adjus
   const adjustmentOf = (control: ControlId): Adjustment | null => {
     if (control === "genoa-furl") {
       const steps = after.situation.reducePct - before.situation.reducePct;
+      // Bearing away only hides the wind, so it is no reason to tell the crew to set more sail.
+      if (steps < 0 && after.situation.twsKn >= before.situation.twsKn) return null;
       return after.situation.boat.genoaFurler
         ? byDifference(steps, "rollIn", "unroll")
         : byDifference(steps, "changeDown", "changeUp");

@@ -60,6 +60,13 @@ test("without a furler the headsail is changed", () => {
   expect(between([45, 16], [45, 15], { genoaFurler: false })["genoa-furl"]).toBe("changeUp");
 });
 
+test.each([true, false])(
+  "bearing away in the same wind marks no more sail (furler: %p)",
+  (genoaFurler) => {
+    expect(between([45, 22], [120, 22], { genoaFurler })).not.toHaveProperty(["genoa-furl"]);
+  },
+);
+
 test("nothing is marked into or out of irons", () => {
   expect([between([10, 8], [90, 20]), between([90, 20], [10, 8])]).toEqual([{}, {}]);
 });
