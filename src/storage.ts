@@ -86,7 +86,10 @@ async function saveTo(slot: string, state: object): Promise<void> {
 export async function loadAndKeep<T extends object>(shelf: Shelf<T>): Promise<void> {
   unsubscribes.get(shelf.key)?.();
   const opened = await findSlot(shelf).catch(() => null);
-  Object.assign(shelf.state, shelf.defaults(), opened?.found);
+  const found = opened?.found ?? {};
+  // Defaults may take work, such as asking for the device's languages, so only a gap calls for them.
+  const complete = Object.keys(shelf.fields).every((name) => name in found);
+  Object.assign(shelf.state, complete ? null : shelf.defaults(), found);
 
   // What could not be read may still be there, so nothing is written over it.
   const reportUnsaved = (): void => {
