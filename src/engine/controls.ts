@@ -35,8 +35,6 @@ export type Trim = {
 
 export type Setting<C extends ControlId = ControlId> = Trim[C]["set"];
 
-export type Reason = Trim[ControlId]["why"];
-
 /** In irons nothing draws, so there is nothing to set. */
 export function chooseTrim(s: Situation): Trim | null {
   if (s.pointOfSail === "inIrons") return null;

@@ -14,13 +14,12 @@ export {
   CONTROL_IDS,
   CONTROLS,
   type ControlId,
-  type Reason,
   type Sail,
   type Setting,
   type Trim,
 } from "./controls";
 export { LEAD_CAR_POSITIONS } from "./genoaRules";
-export { notesFor, type Note } from "./notes";
+export { notesFor } from "./notes";
 export { BANDS, pointOfSailAt, POINTS_OF_SAIL, PREVENTER_DEG } from "./pointOfSail";
 export {
   COURSES,
@@ -31,11 +30,11 @@ export {
   type ReefCall,
 } from "./reefing";
 export { reefOutlook, type ReefOutlook } from "./reefOutlook";
-export { sailAngles, sailAnglesIn, type SailAngles } from "./sailAngles";
+export { sailAngles, sailAnglesIn } from "./sailAngles";
 export type { Situation } from "./situation";
 export { explainTack } from "./tackFacts";
 export { mayFeather, TELLTALE_STATES, type TelltaleState } from "./telltales";
-export { topWarnings, type Tip, type TipId, type TipWording } from "./tips";
+export { topWarnings, type Tip, type TipWording } from "./tips";
 export {
   REEF_COUNTS,
   type ApparentWind,

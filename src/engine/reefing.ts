@@ -20,13 +20,7 @@ export const FURL_STEP_PCT = 15;
 const MOST_FURL_PCT = 60;
 
 /** Headsails for a boat without a furler, one for each step of the furl. */
-export const HEADSAILS = [
-  "fullGenoa",
-  "smallerGenoa",
-  "workingJib",
-  "heavyJib",
-  "stormJib",
-] as const;
+const HEADSAILS = ["fullGenoa", "smallerGenoa", "workingJib", "heavyJib", "stormJib"] as const;
 
 export type Headsail = (typeof HEADSAILS)[number];
 

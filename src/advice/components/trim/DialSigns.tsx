@@ -25,7 +25,7 @@ function DangerSign({ wording }: { wording: TipWording }): ReactElement {
       aria-label={t(`tips.${wording}.title`)}
       accessibilityHint={t("trim.opensSafety")}
       onPress={() => router.navigate("/safety")}
-      style={styles.danger}
+      style={[styles.sign, styles.danger]}
       testID="danger-sign"
     >
       <Glyph icon={WarningIcon} color="caution" size={26} />
@@ -38,7 +38,7 @@ function BearAwaySign(): ReactElement {
   const { t } = useTranslation();
   const styles = useLook();
   return (
-    <View style={styles.bearAway} testID="bear-away">
+    <View style={[styles.sign, styles.bearAway]} testID="bear-away">
       <AppText kind="heading" color="caution">
         {t("trim.bearAway")}
       </AppText>
@@ -68,26 +68,13 @@ export function DialSigns({ dialPx }: { dialPx: number }): ReactElement {
 
 const useLook = paletteStyles((palette) => ({
   sideView: { position: "absolute", left: 0, bottom: -4, pointerEvents: "none" },
-  bearAway: {
+  sign: {
     position: "absolute",
-    bottom: 0,
-    paddingHorizontal: 14,
-    paddingVertical: 4,
-    borderRadius: TARGET / 2,
-    borderWidth: 1.5,
-    borderColor: palette.caution,
-    backgroundColor: palette.cautionFill,
-    pointerEvents: "none",
-  },
-  danger: {
-    position: "absolute",
-    top: 0,
-    right: 0,
-    alignItems: "center",
-    justifyContent: "center",
     borderRadius: TARGET / 2,
     borderWidth: 1.5,
     borderColor: palette.caution,
     backgroundColor: palette.cautionFill,
   },
+  bearAway: { bottom: 0, paddingHorizontal: 14, paddingVertical: 4, pointerEvents: "none" },
+  danger: { top: 0, right: 0, alignItems: "center", justifyContent: "center" },
 }));
