@@ -12,14 +12,23 @@ import { pt } from "./locales/pt";
 import { markLanguage } from "./markLanguage";
 import type { Texts } from "./texts";
 
-const resources: Record<Language, { translation: Texts }> = {
-  en: { translation: en },
-  es: { translation: es },
-  fr: { translation: fr },
-  pt: { translation: pt },
-  de: { translation: de },
-  it: { translation: it },
-  ja: { translation: ja },
+type Bundle = { readonly translation: Texts };
+
+/** Modules load when first used, so start-up pays for one language, not seven. */
+const whenSpoken = (texts: () => Texts): Bundle => ({
+  get translation(): Texts {
+    return texts();
+  },
+});
+
+const resources: Record<Language, Bundle> = {
+  en: whenSpoken(() => en),
+  es: whenSpoken(() => es),
+  fr: whenSpoken(() => fr),
+  pt: whenSpoken(() => pt),
+  de: whenSpoken(() => de),
+  it: whenSpoken(() => it),
+  ja: whenSpoken(() => ja),
 };
 
 const i18n = createInstance();

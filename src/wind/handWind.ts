@@ -8,22 +8,21 @@ const ANGLE_STEP_DEG = 5;
 /** Taps on minus or plus that follow each other this closely are one change of wind. */
 const RUN_OF_STEPS_MS = 1500;
 
-let origin: WindInput | null = null;
-let lastStep: { atMs: number; origin: WindInput | null; result: WindInput } | null = null;
+let lastStep: { atMs: number; origin: WindInput; result: WindInput } | null = null;
 
 function move(change: Parameters<typeof replaceWind>[0]): void {
   if (windState.now.source === "live") return;
-  if (!windState.moving) origin = windState.now;
-  windState.moving = true;
+  windState.movingFrom ??= windState.now;
   replaceWind(change);
 }
 
 /** The finger has lifted. */
 export function finishChange(): void {
-  if (!windState.moving) return;
-  windState.moving = false;
+  const origin = windState.movingFrom;
+  if (!origin) return;
+  windState.movingFrom = null;
   const { twaDeg, twsKn, tack } = windState.now;
-  if (twaDeg !== origin?.twaDeg || twsKn !== origin.twsKn || tack !== origin.tack) {
+  if (twaDeg !== origin.twaDeg || twsKn !== origin.twsKn || tack !== origin.tack) {
     windState.before = origin;
   }
   keepWind();
@@ -31,7 +30,7 @@ export function finishChange(): void {
 
 export function dragWindTo(angleDeg: number): void {
   const twaDeg = wrapAngle(Math.round(angleDeg));
-  if (windState.moving && twaDeg === windState.now.twaDeg) return;
+  if (windState.movingFrom && twaDeg === windState.now.twaDeg) return;
   move({ source: "drag", twaDeg });
 }
 
@@ -50,7 +49,8 @@ function step(change: Parameters<typeof replaceWind>[0]): void {
   const run =
     lastStep?.result === windState.now && atMs - lastStep.atMs < RUN_OF_STEPS_MS ? lastStep : null;
   move(change);
-  if (!windState.moving) return;
+  const origin = windState.movingFrom;
+  if (!origin) return;
   finishChange();
   lastStep = { atMs, origin: run?.origin ?? origin, result: windState.now };
   windState.before = lastStep.origin;

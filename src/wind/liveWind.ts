@@ -19,7 +19,7 @@ export function followMeasuredWind(wind: Wind, apparent: ApparentWind | null, at
     awsKn: apparent?.awsKn ?? null,
     updatedAt: new Date(atMs).toISOString(),
   });
-  windState.moving = false;
+  windState.movingFrom = null;
 
   if (wasLive && checkpoint && atMs - checkpoint.atMs < CHECKPOINT_MS) return;
   windState.before = wasLive && checkpoint ? checkpoint.wind : windState.now;

@@ -17,6 +17,7 @@ const ALLOWED = {
   "expo-splash-screen": "the splash screen",
   "expo-status-bar": "the status bar's style",
   "expo-system-ui": "dark mode on Android",
+  "fast-deep-equal": "redrawing only what the wind changed",
   i18next: "texts",
   "lucide-react-native": "icons",
   react: "the platform",
@@ -32,6 +33,7 @@ const ALLOWED = {
   "react-native-udp": "the instrument link over UDP",
   "react-native-web": "the browser preview",
   "react-native-worklets": "needed by Reanimated",
+  "use-sync-external-store": "redrawing only what the wind changed",
   valibot: "checking what was stored",
   valtio: "state",
 };

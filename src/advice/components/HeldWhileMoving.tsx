@@ -9,7 +9,7 @@ import { useWindValue } from "@/wind/hooks/useWind";
  * follow it, and take the control away from under the finger.
  */
 export function HeldWhileMoving({ children }: { children: ReactNode }): ReactElement {
-  const moving = useWindValue((wind) => wind.moving);
+  const moving = useWindValue((wind) => wind.movingFrom !== null);
   const [restingHeight, setRestingHeight] = useState(0);
   return (
     <View

@@ -1,17 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { useAdvice } from "@/advice/hooks/useAdvice";
-import { estimateApparentWind, windwardSign } from "@/engine";
-import { Adjustable } from "@/ui/Adjustable";
+import { useAdviceValue } from "@/advice/hooks/useAdvice";
 import { TARGET } from "@/ui/metrics";
-import { stepWindAngle } from "@/wind/handWind";
-import { useWind } from "@/wind/hooks/useWind";
 
+import { DialControl } from "./DialControl";
 import { DialFace } from "./DialFace";
-import { DialGrip } from "./DialGrip";
 import { RING } from "./geometry";
 import { Hull } from "./Hull";
 import { Rig } from "./Rig";
@@ -36,49 +31,28 @@ function Layer({ sizePx, children }: { sizePx: number; children: ReactNode }): R
   );
 }
 
-/** A layer of its own, so that a drag does not redraw it. */
-function StillLayer({ sizePx }: { sizePx: number }): ReactElement {
-  return (
-    <Layer sizePx={sizePx}>
-      <DialFace />
-      <Hull />
-    </Layer>
-  );
+function PresentRig(): ReactElement {
+  return <Rig plan={useAdviceValue(planRig)} boomTestID="boom" />;
 }
 
 /** The boat, bow up, with her sails as advised and the wind on a ring around her. */
 export function Dial({ sizePx }: { sizePx: number }): ReactElement {
-  const { t } = useTranslation();
-  const wind = useWind();
-  const advice = useAdvice();
-  const { tack, pointOfSail, situation } = advice;
-  const live = wind.source === "live";
-  const twaDeg = windwardSign(tack) * situation.angleDeg;
-  const awaDeg = wind.awaDeg ?? estimateApparentWind(wind, situation.boat).awaDeg;
-  const names = { tack: t(`tack.name.${tack}`), pointOfSail: t(`pointOfSail.${pointOfSail}`) };
   return (
-    <Adjustable
-      label={t("trim.dial")}
-      valueText={t("trim.dialValue", { angle: situation.angleDeg, ...names })}
-      value={twaDeg}
-      least={-180}
-      most={180}
-      disabled={live}
-      onStep={stepWindAngle}
-      style={{ width: sizePx, height: sizePx }}
-      testID="wind-dial"
-    >
+    <DialControl sizePx={sizePx}>
       <View aria-hidden style={styles.picture}>
-        <StillLayer sizePx={sizePx} />
+        {/* A layer of its own, so that a drag does not redraw it. */}
         <Layer sizePx={sizePx}>
-          <BandMark pointOfSail={pointOfSail} tack={tack} />
-          <ApparentArrow awaDeg={awaDeg} />
-          <Rig plan={planRig(advice)} boomTestID="boom" />
+          <DialFace />
+          <Hull />
         </Layer>
-        <WindHandle twaDeg={twaDeg} tack={tack} ringPx={ringPxOf(sizePx)} />
+        <Layer sizePx={sizePx}>
+          <BandMark />
+          <ApparentArrow />
+          <PresentRig />
+        </Layer>
+        <WindHandle ringPx={ringPxOf(sizePx)} />
       </View>
-      {!live && <DialGrip sizePx={sizePx} />}
-    </Adjustable>
+    </DialControl>
   );
 }
 

@@ -5,6 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import type { Tack } from "@/engine";
 import { TARGET } from "@/ui/metrics";
 import { usePalette } from "@/ui/palette";
+import { useWind } from "@/wind/hooks/useWind";
 
 import { onCircle } from "./geometry";
 
@@ -44,10 +45,9 @@ function HandleArt({ tack }: { tack: Tack }): ReactElement {
   );
 }
 
-type WindHandleProps = { twaDeg: number; tack: Tack; ringPx: number };
-
 /** The true wind: a grip on the ring, with an arrow that points at the boat. */
-export function WindHandle({ twaDeg, tack, ringPx }: WindHandleProps): ReactElement {
+export function WindHandle({ ringPx }: { ringPx: number }): ReactElement {
+  const { twaDeg, tack } = useWind();
   const { x, y } = onCircle(twaDeg, ringPx);
   const transform = [
     { translateX: ringPx + x },

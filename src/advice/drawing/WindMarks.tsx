@@ -1,21 +1,19 @@
 import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
-import { BANDS, windwardSign, type PointOfSail, type Tack } from "@/engine";
+import { useAdviceValue } from "@/advice/hooks/useAdvice";
+import { BANDS, estimateApparentWind, windwardSign } from "@/engine";
 import { usePalette } from "@/ui/palette";
 
 import { arc, onCircle, polyline, RING, type Point } from "./geometry";
 
 /** The present point of sail, thick on the ring, on the side that the wind is on. */
-export function BandMark({
-  pointOfSail,
-  tack,
-}: {
-  pointOfSail: PointOfSail;
-  tack: Tack;
-}): ReactElement {
+export function BandMark(): ReactElement {
   const palette = usePalette();
-  const { fromDeg, toDeg } = BANDS[pointOfSail];
+  const { fromDeg, toDeg, tack } = useAdviceValue((advice) => ({
+    ...BANDS[advice.pointOfSail],
+    tack: advice.tack,
+  }));
   const side = windwardSign(tack);
   const along = (radius: number): string => arc(side * fromDeg, side * toDeg, radius);
   return (
@@ -29,8 +27,11 @@ export function BandMark({
 const APPARENT_TIP = 62;
 
 /** What the masthead vane shows. It is faint, since the advice goes by the true wind. */
-export function ApparentArrow({ awaDeg }: { awaDeg: number }): ReactElement {
+export function ApparentArrow(): ReactElement {
   const palette = usePalette();
+  const awaDeg = useAdviceValue(
+    ({ situation }, { now }) => now.awaDeg ?? estimateApparentWind(now, situation.boat).awaDeg,
+  );
   const tip = onCircle(awaDeg, APPARENT_TIP);
   const barb = (side: number): Point => onCircle(awaDeg + side * 4, APPARENT_TIP + 7);
   const path = polyline(onCircle(awaDeg, RING - 7), tip) + polyline(barb(1), tip, barb(-1));

@@ -1,9 +1,27 @@
 import { useActiveBoat } from "@/boats/hooks/useBoats";
-import { advise, DEFAULT_BOAT, type TrimAdvice } from "@/engine";
-import { useWind } from "@/wind/hooks/useWind";
+import { advise, DEFAULT_BOAT, type Boat, type TrimAdvice } from "@/engine";
+import { useWindValue } from "@/wind/hooks/useWind";
+import type { WindInput, WindState } from "@/wind/windStore";
 
-/** The only source of advice on any screen, so that no two can disagree. */
+let last: { wind: WindInput; boat: Boat; advice: TrimAdvice } | null = null;
+
+/** Many components ask about the same wind on each frame of a drag. */
+function adviceFor(wind: WindInput, boat: Boat): TrimAdvice {
+  if (last?.wind !== wind || last.boat !== boat) {
+    last = { wind, boat, advice: advise(wind, boat, wind.tack) };
+  }
+  return last.advice;
+}
+
+/**
+ * The only source of advice on any screen, so that no two can disagree. Pick no more than is
+ * shown: a drag redraws every component whose pick changes.
+ */
+export function useAdviceValue<T>(pick: (advice: TrimAdvice, wind: Readonly<WindState>) => T): T {
+  const boat = useActiveBoat() ?? DEFAULT_BOAT;
+  return useWindValue((wind) => pick(adviceFor(wind.now, boat), wind));
+}
+
 export function useAdvice(): TrimAdvice {
-  const wind = useWind();
-  return advise(wind, useActiveBoat() ?? DEFAULT_BOAT, wind.tack);
+  return useAdviceValue((advice) => advice);
 }

@@ -1,22 +1,28 @@
 import { adjustmentsBetween, advise, type Adjustments, type TrimAdvice } from "@/engine";
-import { useWindValue } from "@/wind/hooks/useWind";
-import type { WindInput } from "@/wind/windStore";
+import type { WindInput, WindState } from "@/wind/windStore";
+
+import { useAdviceValue } from "./useAdvice";
 
 export type Changes = {
   since: WindInput;
   newTack: boolean;
-  reefsBefore: number;
+  reefs: { from: number; to: number };
   adjustments: Adjustments;
 };
 
-/** What the last finished change of wind asks of the crew. Null if nothing, and during a drag. */
-export function useChanges(advice: TrimAdvice): Changes | null {
-  const since = useWindValue(({ before, moving }) => (moving ? null : before));
-  if (!since) return null;
-  const earlier = advise(since, advice.situation.boat, since.tack);
+function changesOf(
+  advice: TrimAdvice,
+  { before, movingFrom }: Readonly<WindState>,
+): Changes | null {
+  if (movingFrom || !before) return null;
+  const earlier = advise(before, advice.situation.boat, before.tack);
   const adjustments = adjustmentsBetween(earlier, advice);
-  const nothing = Object.keys(adjustments).length === 0 && earlier.reefs === advice.reefs;
-  return nothing
-    ? null
-    : { since, newTack: earlier.tack !== advice.tack, reefsBefore: earlier.reefs, adjustments };
+  const reefs = { from: earlier.reefs, to: advice.reefs };
+  if (Object.keys(adjustments).length === 0 && reefs.from === reefs.to) return null;
+  return { since: before, newTack: earlier.tack !== advice.tack, reefs, adjustments };
+}
+
+/** What the last finished change of wind asks of the crew. Null if nothing, and during a drag. */
+export function useChanges(): Changes | null {
+  return useAdviceValue(changesOf);
 }

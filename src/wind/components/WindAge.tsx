@@ -18,8 +18,8 @@ function inLargestUnit(minutes: number): ["setMinutesAgo" | "setHoursAgo" | "set
 export function WindAge(): ReactElement | null {
   const { t } = useTranslation();
   const nowMs = useMinuteClock();
-  const updatedAt = useWindValue(({ now, moving }) =>
-    moving || now.source === "live" ? null : now.updatedAt,
+  const updatedAt = useWindValue(({ now, movingFrom }) =>
+    movingFrom || now.source === "live" ? null : now.updatedAt,
   );
   if (updatedAt === null) return null;
 

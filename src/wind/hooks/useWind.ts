@@ -1,19 +1,22 @@
-import { useContext, useSyncExternalStore } from "react";
-import { subscribe } from "valtio";
+import equal from "fast-deep-equal";
+import { useContext } from "react";
+import { useSyncExternalStoreWithSelector } from "use-sync-external-store/with-selector";
+import { snapshot, subscribe } from "valtio";
 
 import { ShownContext } from "@/ui/TabScene";
 import { windState, type WindInput, type WindState } from "@/wind/windStore";
 
-const follow = (onChange: () => void): (() => void) => subscribe(windState, onChange);
+const follow = (onChange: () => void): (() => void) => subscribe(windState, onChange, true);
 const ignore = (): (() => void) => () => {};
+const current = (): Readonly<WindState> => snapshot(windState);
 
 /**
- * One value of the wind store, for a screen. A tab behind another does not follow it, so that a
- * drag redraws one tab only; it catches up in the render that shows it again.
+ * What a component needs of the wind store. It renders again only when that differs. A tab behind
+ * another does not follow the store; it catches up in the render that shows it again.
  */
 export function useWindValue<T>(pick: (state: Readonly<WindState>) => T): T {
   const shown = useContext(ShownContext);
-  return useSyncExternalStore(shown ? follow : ignore, () => pick(windState));
+  return useSyncExternalStoreWithSelector(shown ? follow : ignore, current, null, pick, equal);
 }
 
 export function useWind(): WindInput {

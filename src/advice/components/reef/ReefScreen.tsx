@@ -10,6 +10,7 @@ import { useAdvice } from "@/advice/hooks/useAdvice";
 import { usePresentSpeed } from "@/advice/hooks/usePresentSpeed";
 import { reefOutlook } from "@/engine";
 import { AppText } from "@/ui/AppText";
+import { BelowTheFold } from "@/ui/BelowTheFold";
 import { Callout } from "@/ui/Callout";
 import { PillButton } from "@/ui/PillButton";
 import { Scroller } from "@/ui/Scroller";
@@ -48,20 +49,22 @@ export function ReefScreen(): ReactElement {
           {situation.capHit && <Callout title={t("tips.stayInPort.title")} testID="stay-in-port" />}
           <ReefCallCard situation={situation} outlook={outlook} />
           <OutlookRows situation={situation} outlook={outlook} />
-          <AppText kind="small" color="inkSoft">
-            {t("reef.gustsHint")}
-          </AppText>
-          <AppText kind="heading" role="heading" aria-level={2}>
-            {t("reef.thresholds")}
-          </AppText>
-          <ThresholdStrip situation={situation} stage={outlook.stage} />
-          <ThresholdTable boat={situation.boat} course={situation.course} stage={outlook.stage} />
-          <PillButton
-            label={t("reef.stepsTitle")}
-            look="outlined"
-            onPress={() => router.navigate("/reef-steps")}
-            testID="reef-steps"
-          />
+          <BelowTheFold>
+            <AppText kind="small" color="inkSoft">
+              {t("reef.gustsHint")}
+            </AppText>
+            <AppText kind="heading" role="heading" aria-level={2}>
+              {t("reef.thresholds")}
+            </AppText>
+            <ThresholdStrip situation={situation} stage={outlook.stage} />
+            <ThresholdTable boat={situation.boat} course={situation.course} stage={outlook.stage} />
+            <PillButton
+              label={t("reef.stepsTitle")}
+              look="outlined"
+              onPress={() => router.navigate("/reef-steps")}
+              testID="reef-steps"
+            />
+          </BelowTheFold>
         </HeldWhileMoving>
       </Scroller>
     </AdviceTab>

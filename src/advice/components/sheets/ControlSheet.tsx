@@ -10,6 +10,7 @@ import { useAdvice } from "@/advice/hooks/useAdvice";
 import { useLimitWords } from "@/advice/hooks/useLimitWords";
 import { CONTROL_IDS, notesFor } from "@/engine";
 import { AppText } from "@/ui/AppText";
+import { BelowTheFold } from "@/ui/BelowTheFold";
 import { GoHome } from "@/ui/GoHome";
 import { Group } from "@/ui/Group";
 import { InfoSheet } from "@/ui/InfoSheet";
@@ -51,7 +52,9 @@ export function ControlSheet(): ReactElement {
         ) : (
           <NoSettings title={t("trim.bearAway")} />
         )}
-        <ControlGuide control={control} genoaFurler={genoaFurler} tack={tack} />
+        <BelowTheFold>
+          <ControlGuide control={control} genoaFurler={genoaFurler} tack={tack} />
+        </BelowTheFold>
       </GreyWhenStale>
     </InfoSheet>
   );

@@ -8,21 +8,15 @@ import { useSpeedWords } from "@/settings/hooks/useSpeedWords";
 import { AppText } from "@/ui/AppText";
 
 /** Says which wind the marks start from, since the app cannot know how the sails are really set. */
-export function ChangesCaption({
-  changes,
-  reefs,
-}: {
-  changes: Changes;
-  reefs: number;
-}): ReactElement {
+export function ChangesCaption({ changes }: { changes: Changes }): ReactElement {
   const { t } = useTranslation();
   const words = useSpeedWords();
-  const { since, newTack, reefsBefore, adjustments } = changes;
+  const { since, newTack, reefs, adjustments } = changes;
   return (
     <View testID="changes">
-      {reefsBefore !== reefs && (
+      {reefs.from !== reefs.to && (
         <AppText kind="smallStrong" color="action">
-          {t("trim.reefsChanged", { from: reefsBefore, to: reefs })}
+          {t("trim.reefsChanged", reefs)}
         </AppText>
       )}
       {Object.keys(adjustments).length > 0 && (

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { POINTS_OF_SAIL, type PointOfSail, type Tack } from "@/engine";
+import { useAdviceValue } from "@/advice/hooks/useAdvice";
+import { POINTS_OF_SAIL, type PointOfSail } from "@/engine";
 import { AppText } from "@/ui/AppText";
 import { SteadyHeight } from "@/ui/SteadyHeight";
 import { Tappable } from "@/ui/Tappable";
@@ -17,10 +18,11 @@ function title(text: string, testID?: string): ReactElement {
   );
 }
 
-type CourseHeadingProps = { pointOfSail: PointOfSail; tack: Tack };
-
-export function CourseHeading({ pointOfSail, tack }: CourseHeadingProps): ReactElement {
+export function CourseHeading(): ReactElement {
   const { t } = useTranslation();
+  const [pointOfSail, tack] = useAdviceValue(
+    (advice) => [advice.pointOfSail, advice.tack] as const,
+  );
   const nameOf = (name: PointOfSail): string => t(`pointOfSail.${name}`);
   return (
     <>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SideView } from "@/advice/drawing/SideView";
-import { useAdvice } from "@/advice/hooks/useAdvice";
+import { useAdviceValue } from "@/advice/hooks/useAdvice";
 import type { TipWording } from "@/engine";
 import { AppText } from "@/ui/AppText";
 import { Glyph } from "@/ui/Glyph";
@@ -48,19 +48,24 @@ function BearAwaySign(): ReactElement {
 
 export function DialSigns({ dialPx }: { dialPx: number }): ReactElement {
   const styles = useLook();
-  const { tips, reefs, trim, situation } = useAdvice();
-  const danger = tips.find((tip) => tip.urgency === "danger")?.wording;
+  const { danger, inIrons, reefs, reefPoints, reducePct } = useAdviceValue((advice) => ({
+    danger: advice.tips.find((tip) => tip.urgency === "danger")?.wording,
+    inIrons: advice.trim === null,
+    reefs: advice.reefs,
+    reefPoints: advice.situation.boat.reefPoints,
+    reducePct: advice.situation.reducePct,
+  }));
   return (
     <>
       <View style={styles.sideView} testID="side-view">
         <SideView
           heightPx={Math.min(MOST_SIDE_VIEW_PX, Math.round(dialPx * 0.24))}
           reefs={reefs}
-          reefPoints={situation.boat.reefPoints}
-          reducePct={situation.reducePct}
+          reefPoints={reefPoints}
+          reducePct={reducePct}
         />
       </View>
-      {!trim && <BearAwaySign />}
+      {inIrons && <BearAwaySign />}
       {danger && <DangerSign wording={danger} />}
     </>
   );

@@ -3,52 +3,36 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { NoSettings } from "@/advice/components/NoSettings";
-import { settingKey } from "@/advice/controlWords";
-import { useAdvice } from "@/advice/hooks/useAdvice";
+import { useAdviceValue } from "@/advice/hooks/useAdvice";
 import { useChanges } from "@/advice/hooks/useChanges";
-import { CONTROLS, type Sail, type Trim } from "@/engine";
-import { Group } from "@/ui/Group";
+import { BelowTheFold } from "@/ui/BelowTheFold";
 import { INSET } from "@/ui/metrics";
 
 import { ChangesCaption } from "./ChangesCaption";
-import { ControlRow } from "./ControlRow";
+import { SailCard } from "./SailCard";
 import { Warnings } from "./Warnings";
 
 /** The warnings, then the Main and Genoa cards. */
 export function TrimCards({ sideBySide }: { sideBySide: boolean }): ReactElement {
   const { t } = useTranslation();
-  const advice = useAdvice();
-  const changes = useChanges(advice);
-  const { trim, tips, reefs, genoaFurlPct, situation } = advice;
-
-  const card = (sail: Sail, settings: Trim): ReactElement => (
-    <View style={sideBySide && styles.half}>
-      <Group title={t(`trim.${sail}`)}>
-        {CONTROLS[sail].map((control) => (
-          <ControlRow
-            key={control}
-            control={control}
-            setting={settingKey(control, settings)}
-            genoaFurler={situation.boat.genoaFurler}
-            percent={control === "genoa-furl" ? genoaFurlPct : undefined}
-            adjustment={changes?.adjustments[control]}
-          />
-        ))}
-      </Group>
-    </View>
-  );
-
+  const inIrons = useAdviceValue((advice) => advice.trim === null);
+  const changes = useChanges();
   return (
     <>
-      {!trim && <NoSettings title={t("trim.nothingToTrim")} />}
-      <Warnings tips={tips} />
-      {changes && <ChangesCaption changes={changes} reefs={reefs} />}
-      {trim && (
-        <View style={[styles.cards, sideBySide && styles.row]}>
-          {card("main", trim)}
-          {card("genoa", trim)}
-        </View>
-      )}
+      {inIrons && <NoSettings title={t("trim.nothingToTrim")} />}
+      <Warnings />
+      {changes && <ChangesCaption changes={changes} />}
+      <BelowTheFold>
+        {!inIrons && (
+          <View style={[styles.cards, sideBySide && styles.row]}>
+            {(["main", "genoa"] as const).map((sail) => (
+              <View key={sail} style={sideBySide && styles.half}>
+                <SailCard sail={sail} adjustments={changes?.adjustments} />
+              </View>
+            ))}
+          </View>
+        )}
+      </BelowTheFold>
     </>
   );
 }

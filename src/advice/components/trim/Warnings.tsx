@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useAdviceValue } from "@/advice/hooks/useAdvice";
 import { topWarnings, type Tip } from "@/engine";
 import { Callout } from "@/ui/Callout";
 
@@ -18,8 +19,8 @@ const Warning = memo(function Warning({ id, wording }: Pick<Tip, "id" | "wording
   );
 });
 
-export function Warnings({ tips }: { tips: readonly Tip[] }): ReactElement | null {
-  const warnings = topWarnings(tips);
+export function Warnings(): ReactElement | null {
+  const warnings = useAdviceValue((advice) => topWarnings(advice.tips));
   if (warnings.length === 0) return null;
   return (
     <View style={styles.list}>

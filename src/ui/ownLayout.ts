@@ -1,0 +1,2 @@
+/** A phone has no such hint; see the browser's twin. */
+export const OWN_LAYOUT = {};
