@@ -22,7 +22,7 @@ export function ControlGuide({ control, genoaFurler, tack }: ControlGuideProps):
   const guide = guideOf(control, genoaFurler);
   return (
     <>
-      <Group>
+      <Group testID="control-guide">
         <Passage title={t("detail.where")} text={t(`controls.${guide}.where`)}>
           <View style={styles.picture}>
             <ControlPicture control={control} tack={tack} />
