@@ -144,8 +144,22 @@ describe("Manual Input", () => {
     await tap("manual-input");
     expect(get("heading-field")).toHaveDisplayValue("90");
     expect(get("unit-ms")).toBeChecked();
-    await tap("apply");
+    await tap("unit-bft", "apply");
     expect(text("reefs")).toBe("1");
+  });
+
+  test("a wind at a reef threshold reads the same in the field, the preview and the caption", async () => {
+    await open({ speedUnit: "ms" });
+    await tap("manual-input", "unit-kn");
+    await type("heading", "0");
+    await type("wind-from", "45");
+    await type("speed", "16");
+    await tap("apply", "manual-input");
+    expect(get("speed-field")).toHaveDisplayValue("8.3");
+    expect(text("preview")).toContain("8.3 m/s");
+    await type("speed", "4");
+    await tap("apply");
+    expect(text("changes")).toContain("8.3 m/s");
   });
 
   test("shows a Beaufort force's range, and holds force 11 at 50+ kn", async () => {

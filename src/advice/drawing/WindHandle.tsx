@@ -5,7 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import type { Tack } from "@/engine";
 import { TARGET } from "@/ui/metrics";
 import { usePalette } from "@/ui/palette";
-import { useWind } from "@/wind/hooks/useWind";
+import { useWindValue } from "@/wind/hooks/useWind";
 
 import { onCircle } from "./geometry";
 
@@ -47,7 +47,7 @@ function HandleArt({ tack }: { tack: Tack }): ReactElement {
 
 /** The true wind: a grip on the ring, with an arrow that points at the boat. */
 export function WindHandle({ ringPx }: { ringPx: number }): ReactElement {
-  const { twaDeg, tack } = useWind();
+  const { twaDeg, tack } = useWindValue(({ now }) => ({ twaDeg: now.twaDeg, tack: now.tack }));
   const { x, y } = onCircle(twaDeg, ringPx);
   const transform = [
     { translateX: ringPx + x },

@@ -1,5 +1,4 @@
-import { useActiveBoat } from "@/boats/hooks/useBoats";
-import { COURSES, DEFAULT_BOAT, reefThresholdsKn } from "@/engine";
+import { useReefThresholdsKn } from "@/boats/hooks/useReefThresholdsKn";
 import { useSpeedWords } from "@/settings/hooks/useSpeedWords";
 import { useWindValue } from "@/wind/hooks/useWind";
 
@@ -14,14 +13,12 @@ export type PresentSpeed = {
 
 /** The wind speed as every screen writes it: never rounded across one of the boat's reef thresholds. */
 export function usePresentSpeed(): PresentSpeed {
-  const twsKn = useWindValue((wind) => wind.now.twsKn);
-  const overLimit = useWindValue((wind) => wind.now.overLimit);
-  const boat = useActiveBoat() ?? DEFAULT_BOAT;
+  const speed = useWindValue(({ now: { twsKn, overLimit } }) => ({ twsKn, overLimit }));
+  const thresholdsKn = useReefThresholdsKn();
   const words = useSpeedWords();
-  const thresholdsKn = COURSES.flatMap((course) => reefThresholdsKn(boat, course));
   return {
-    figure: words.figure({ twsKn, overLimit }, thresholdsKn),
-    text: words.speed({ twsKn, overLimit }, thresholdsKn),
-    marginTo: (thresholdKn) => words.margin(twsKn, thresholdKn, thresholdsKn),
+    figure: words.figure(speed, thresholdsKn),
+    text: words.speed(speed, thresholdsKn),
+    marginTo: (thresholdKn) => words.margin(speed.twsKn, thresholdKn, thresholdsKn),
   };
 }

@@ -9,14 +9,14 @@ import { useWind } from "@/wind/hooks/useWind";
 
 import { TackPill } from "./TackPill";
 
+type ForecastPreviewProps = { twaDeg: number; speed: HeldSpeed; thresholdsKn: readonly number[] };
+
 /** What Apply will set, so that a heading and a wind direction typed the wrong way round show. */
 export function ForecastPreview({
   twaDeg,
   speed,
-}: {
-  twaDeg: number;
-  speed: HeldSpeed;
-}): ReactElement {
+  thresholdsKn,
+}: ForecastPreviewProps): ReactElement {
   const { t } = useTranslation();
   const words = useSpeedWords();
   const tack = tackFor(twaDeg, useWind().tack);
@@ -28,7 +28,7 @@ export function ForecastPreview({
         {t("manual.result", {
           pointOfSail: t(`pointOfSail.${pointOfSailAt(angle)}`),
           angle,
-          speed: words.speed(speed),
+          speed: words.speed(speed, thresholdsKn),
         })}
       </AppText>
     </View>

@@ -25,9 +25,11 @@ function forceHint(t: TFunction, { unit, speed }: WindForm): string | undefined 
   return t(to === null ? "units.forceOpen" : "units.forceRange", { force, from, to });
 }
 
-export function ManualInputScreen(): ReactElement {
+type ManualInputProps = { thresholdsKn: readonly number[] };
+
+export function ManualInputScreen({ thresholdsKn }: ManualInputProps): ReactElement {
   const { t } = useTranslation();
-  const form = useWindForm();
+  const form = useWindForm(thresholdsKn);
   const { heading, windFrom, speed, unit } = form;
   if (useWind().source === "live") return <GoHome />;
 
@@ -54,7 +56,11 @@ export function ManualInputScreen(): ReactElement {
   const actions = (
     <>
       {complete && (
-        <ForecastPreview twaDeg={twaFromBearings(headingDeg, windFromDeg)} speed={heldSpeed} />
+        <ForecastPreview
+          twaDeg={twaFromBearings(headingDeg, windFromDeg)}
+          speed={heldSpeed}
+          thresholdsKn={thresholdsKn}
+        />
       )}
       <PillButton label={t("manual.apply")} onPress={apply} disabled={!complete} testID="apply" />
     </>

@@ -27,17 +27,17 @@ function useBearingField(lastDeg: number | null): WindForm["heading"] {
 }
 
 /** The fields of Manual Input. They open with what was last applied. */
-export function useWindForm(): WindForm {
+export function useWindForm(thresholdsKn: readonly number[]): WindForm {
   const write = useFigure();
   const [last] = useState(() => windState.now);
   const [unit, setUnit] = useState(() => settingsState.speedUnit);
   const [typedSpeed, setTypedSpeed] = useState<string | null>(null);
 
-  // An untouched speed keeps its knots: 16 kn shows as 8.2 m/s, which typed again would lose a reef.
+  // An untouched speed keeps its knots: 16 kn shows as force 4, which typed again would lose a reef.
   const lastSpeed: HeldSpeed | null =
     last.headingDeg === null ? null : { twsKn: last.twsKn, overLimit: last.overLimit };
   const untouchedSpeed = {
-    text: lastSpeed ? write(speedFigure(lastSpeed.twsKn, unit)) : "",
+    text: lastSpeed ? write(speedFigure(lastSpeed.twsKn, unit, thresholdsKn)) : "",
     read: lastSpeed && { value: lastSpeed },
   };
 

@@ -48,8 +48,8 @@ export function ReefScreen(): ReactElement {
           <WindAge />
           {situation.capHit && <Callout title={t("tips.stayInPort.title")} testID="stay-in-port" />}
           <ReefCallCard situation={situation} outlook={outlook} />
-          <OutlookRows situation={situation} outlook={outlook} />
           <BelowTheFold>
+            <OutlookRows situation={situation} outlook={outlook} />
             <AppText kind="small" color="inkSoft">
               {t("reef.gustsHint")}
             </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Changes } from "@/advice/hooks/useChanges";
+import { useReefThresholdsKn } from "@/boats/hooks/useReefThresholdsKn";
 import { angleOffBow } from "@/engine";
 import { useSpeedWords } from "@/settings/hooks/useSpeedWords";
 import { AppText } from "@/ui/AppText";
@@ -11,6 +12,7 @@ import { AppText } from "@/ui/AppText";
 export function ChangesCaption({ changes }: { changes: Changes }): ReactElement {
   const { t } = useTranslation();
   const words = useSpeedWords();
+  const thresholdsKn = useReefThresholdsKn();
   const { since, newTack, reefs, adjustments } = changes;
   return (
     <View testID="changes">
@@ -23,7 +25,7 @@ export function ChangesCaption({ changes }: { changes: Changes }): ReactElement 
         <AppText kind="small" color="inkSoft">
           {t(newTack ? "trim.changedSinceOtherTack" : "trim.changedSince", {
             angle: angleOffBow(since.twaDeg),
-            speed: words.speed(since),
+            speed: words.speed(since, thresholdsKn),
           })}
         </AppText>
       )}

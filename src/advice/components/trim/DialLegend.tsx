@@ -9,15 +9,17 @@ import { Glyph } from "@/ui/Glyph";
 import { ApparentWindIcon } from "@/ui/icons";
 import { useWindValue } from "@/wind/hooks/useWind";
 
-/** The slider moves by knots, which a Beaufort figure alone would hide. */
-export function KnotsUnderBeaufort(): ReactElement | null {
-  const { text } = usePresentSpeed();
-  if (useSettings().speedUnit !== "bft") return null;
+function KnotsAndForce(): ReactElement {
   return (
     <AppText kind="smallStrong" style={styles.centred}>
-      {text}
+      {usePresentSpeed().text}
     </AppText>
   );
+}
+
+/** The slider moves by knots, which a Beaufort figure alone would hide. */
+export function KnotsUnderBeaufort(): ReactElement | null {
+  return useSettings().speedUnit === "bft" ? <KnotsAndForce /> : null;
 }
 
 export function ApparentWindKey(): ReactElement {
