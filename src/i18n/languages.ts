@@ -15,6 +15,16 @@ export const OWN_NAMES: Readonly<Record<Language, string>> = {
   ja: "日本語",
 };
 
+export const DECIMAL_SIGNS: Readonly<Record<Language, "." | ",">> = {
+  en: ".",
+  es: ",",
+  fr: ",",
+  pt: ",",
+  de: ",",
+  it: ",",
+  ja: ".",
+};
+
 /** The first of the device's languages that the app speaks, whatever the region. */
 export function deviceLanguage(): Language {
   const spoken = getLocales().map(({ languageCode }) =>

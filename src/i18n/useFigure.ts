@@ -1,18 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-const formats = new Map<string, Intl.NumberFormat>();
+import { DECIMAL_SIGNS, type Language } from "./languages";
 
-function figureIn(language: string, value: number): string {
-  // Whole numbers read the same in every language, and building a format slows start-up.
-  if (Number.isInteger(value)) return String(value);
-  const format =
-    formats.get(language) ?? new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
-  formats.set(language, format);
-  return format.format(value);
+/** To two places at most. The first `Intl.NumberFormat` would cost a slow phone several frames. */
+export function figureIn(language: Language, value: number): string {
+  return String(Math.round(value * 100) / 100).replace(".", DECIMAL_SIGNS[language]);
 }
 
 /** Writes a number with the language's decimal sign and no trailing zero. */
 export function useFigure(): (value: number) => string {
-  const { language } = useTranslation().i18n;
+  const language = useTranslation().i18n.language as Language;
   return (value) => figureIn(language, value);
 }

@@ -1,4 +1,5 @@
 import localNetwork from "@/i18n/locales/localNetwork.json";
+import { figureIn } from "@/i18n/useFigure";
 
 import { LANGUAGE_CODES } from "../support/screens";
 
@@ -49,6 +50,12 @@ describe.each(LANGUAGE_CODES)("%s", (language) => {
     const shape = (all) =>
       Object.entries(all).map(([key, text]) => [key, text !== "", placeholders(text)]);
     expect(shape(texts)).toEqual(shape(english));
+  });
+
+  test("writes figures as Intl does", () => {
+    const figures = [0, 8.3, 9.75, 16, 16.1 - 16, 112.5];
+    const intl = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
+    expect(figures.map((figure) => figureIn(language, figure))).toEqual(figures.map(intl.format));
   });
 
   test("has six different points of sail", () => {
