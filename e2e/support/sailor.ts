@@ -19,6 +19,8 @@ export class Sailor {
   async visit(url: string) {
     await this.page.goto(url);
     await this.page.getByRole("heading").first().waitFor();
+    // What is below the fold follows the first frame.
+    await this.page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
   }
 
   get(testID: string) {

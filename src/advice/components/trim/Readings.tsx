@@ -1,23 +1,28 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAdviceValue } from "@/advice/hooks/useAdvice";
 import { usePresentSpeed } from "@/advice/hooks/usePresentSpeed";
 import { angleOffBow } from "@/engine";
 import { useSettings } from "@/settings/settingsStore";
 import { AppText } from "@/ui/AppText";
-import { OWN_LAYOUT } from "@/ui/ownLayout";
+import { OwnLayout } from "@/ui/OwnLayout";
 import { useTextScale } from "@/ui/textSize";
 import { useWindValue } from "@/wind/hooks/useWind";
 
-/** Above this text scale, three figures no longer fit side by side on a phone. */
-const STACK_FROM_SCALE = 1.15;
+/** With larger text or less width than this, three figures no longer fit side by side. */
+const MOST_ROW_SCALE = 1.15;
+const LEAST_ROW_WIDTH = 320;
 
 /** As wide as the widest angle, and blank: figure spaces. */
 const ROOM_FOR_ANGLE = "\u2007".repeat(4);
 
-const useStacked = (): boolean => useTextScale() > STACK_FROM_SCALE;
+function useStacked(): boolean {
+  const scale = useTextScale();
+  const { width } = useWindowDimensions();
+  return scale > MOST_ROW_SCALE || width / scale < LEAST_ROW_WIDTH;
+}
 
 type ReadingProps = { label: string; wide?: boolean; children: ReactNode };
 
@@ -35,7 +40,11 @@ function Reading({ label, wide, children }: ReadingProps): ReactElement {
 function AngleFigure({ stacked }: { stacked: boolean }): ReactElement {
   const angleDeg = useWindValue((wind) => angleOffBow(wind.now.twaDeg));
   return (
-    <AppText kind="reading" style={[styles.angle, stacked && styles.right]} testID="twa">
+    <AppText
+      kind="reading"
+      style={[styles.figure, stacked ? styles.right : styles.centred]}
+      testID="twa"
+    >
       {`${angleDeg}°`}
     </AppText>
   );
@@ -60,13 +69,9 @@ export function Readings(): ReactElement {
   return (
     <View style={stacked ? null : styles.row}>
       <Reading label={t("trim.twa")}>
-        {/* The angle changes on every frame of a drag, so it floats over a box that does not. */}
-        <View>
-          <AppText aria-hidden kind="reading" style={styles.figure}>
-            {ROOM_FOR_ANGLE}
-          </AppText>
+        <OwnLayout room={<AppText kind="reading">{ROOM_FOR_ANGLE}</AppText>}>
           <AngleFigure stacked={stacked} />
-        </View>
+        </OwnLayout>
       </Reading>
       <Reading wide label={t("trim.wind")}>
         <SpeedFigure />
@@ -86,6 +91,6 @@ const styles = StyleSheet.create({
   wide: { flex: 1.5 },
   line: { flexDirection: "row-reverse", alignItems: "center", justifyContent: "space-between" },
   figure: { flexShrink: 0 },
-  angle: { ...StyleSheet.absoluteFill, ...OWN_LAYOUT, textAlign: "center" },
+  centred: { textAlign: "center" },
   right: { textAlign: "right" },
 });

@@ -1,2 +1,0 @@
-/** A phone has no such hint; see the browser's twin. */
-export const OWN_LAYOUT = {};
