@@ -109,6 +109,7 @@ test.each([
   ["pt", "cambadela without jaibe", /cambadela(?! involuntária \(jaibe)/i],
   ["pt", "estibordo without boreste", /estibordo(?! \(boreste\))/i],
   ["it", "tribordo, babordo or mura for the tack", /tribordo|babordo|mura a /i],
+  ["ja", "取る for the preventer, which can also mean to take it off", /プリベンターを取|^取る$/],
   ["ja", "other spellings, or ラフィング", /セイル|クロース|・|ラフィング|真風向/],
 ])("%s never has %s", (language, _, trap) => {
   expect(Object.values(textsOf(language)).filter((text) => trap.test(text))).toEqual([]);

@@ -54,7 +54,7 @@ export const trim: TextsOf<"trim"> = {
     down: "風下へ",
     forward: "前へ",
     aft: "後ろへ",
-    rig: "取る",
+    rig: "セットする",
     release: "外す",
     rollIn: "巻き取る",
     unroll: "巻き出す",
