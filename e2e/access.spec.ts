@@ -59,6 +59,25 @@ test("with a keyboard's worth of the screen gone, each field and its button can 
   }
 });
 
+for (const [route, name, button] of [
+  ["/manual-input", "speed", "apply"],
+  ["/connection", "port", "connect"],
+]) {
+  test(`on ${route}, the field being typed in and its error stay in sight as the room shrinks`, async ({
+    sailor,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 844 });
+    await sailor.open({ pro: true, language: "de" }, route);
+    await sailor.tap(`${name}-field`);
+    await page.setViewportSize({ width: 320, height: 480 });
+    await expect(sailor.get(`${name}-field`)).toBeInViewport({ ratio: 0.95 });
+    await page.keyboard.type("999999");
+    for (const testID of [`${name}-field`, `${name}-error`, button])
+      await expect(sailor.get(testID)).toBeInViewport({ ratio: 0.95 });
+  });
+}
+
 async function axeFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ rules: { "color-contrast-enhanced": { enabled: true } } })

@@ -7,6 +7,7 @@ import { ChevronIcon, InfoIcon, WarningIcon } from "./icons";
 import { CARD_RADIUS, GAP } from "./metrics";
 import { paletteStyles } from "./paletteStyles";
 import { Tappable } from "./Tappable";
+import { useAnnouncement } from "./useAnnouncement";
 
 type CalloutProps = {
   title: string;
@@ -23,6 +24,7 @@ type CalloutProps = {
 export function Callout(props: CalloutProps): ReactElement {
   const { title, text, tone = "caution", announce, onPress, hint, testID } = props;
   const styles = useLook();
+  useAnnouncement(announce ? title : undefined);
   const color = tone === "caution" ? "caution" : "ink";
   const style = [styles.notice, styles[tone]];
   const content = (
@@ -36,18 +38,21 @@ export function Callout(props: CalloutProps): ReactElement {
       </View>
     </>
   );
+  const role = announce ? "alert" : undefined;
   if (!onPress) {
     return (
-      <View accessible role={announce ? "alert" : undefined} style={style} testID={testID}>
+      <View accessible role={role} style={style} testID={testID}>
         {content}
       </View>
     );
   }
   return (
-    <Tappable onPress={onPress} accessibilityHint={hint} style={style} testID={testID}>
-      {content}
-      <Glyph icon={ChevronIcon} color={color} size={20} />
-    </Tappable>
+    <View role={role}>
+      <Tappable onPress={onPress} accessibilityHint={hint} style={style} testID={testID}>
+        {content}
+        <Glyph icon={ChevronIcon} color={color} size={20} />
+      </Tappable>
+    </View>
   );
 }
 

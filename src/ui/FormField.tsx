@@ -1,12 +1,14 @@
-import type { ReactElement } from "react";
+import { useContext, useRef, type ReactElement } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { AppText } from "./AppText";
+import { FocusedFieldContext } from "./FormScroller";
 import { Glyph } from "./Glyph";
 import { WarningIcon } from "./icons";
 import { CARD_RADIUS, TARGET } from "./metrics";
 import { paletteStyles } from "./paletteStyles";
 import { textSize } from "./textSize";
+import { useAnnouncement } from "./useAnnouncement";
 
 export type FieldBinding = { value: string; onChangeText: (text: string) => void; error?: string };
 
@@ -20,13 +22,18 @@ type FormFieldProps = FieldBinding &
 
 export function FormField({ name, label, hint, error, ...input }: FormFieldProps): ReactElement {
   const styles = useLook();
+  const field = useRef<View>(null);
+  const setFocused = useContext(FocusedFieldContext);
+  useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       <AppText kind="strong">{label}</AppText>
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
         accessibilityHint={error ?? hint}
+        onFocus={() => setFocused(field.current)}
+        onBlur={() => setFocused(null)}
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="done"

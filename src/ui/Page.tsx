@@ -1,11 +1,12 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, useWindowDimensions, View, type ScrollView } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { FormScroller } from "./FormScroller";
 import { LeaveButton } from "./LeaveButton";
 import { GAP } from "./metrics";
 import { paletteStyles } from "./paletteStyles";
-import { columnStyle, Scroller } from "./Scroller";
+import { columnStyle } from "./Scroller";
 import { useTextScale } from "./textSize";
 import { TitleBar } from "./TitleBar";
 
@@ -17,7 +18,7 @@ type PageProps = {
   leave?: "back" | "close";
   /** The main buttons, which stay in view above the keyboard. */
   actions?: ReactNode;
-  /** Whenever this turns to something new, the page scrolls to its top, where that is shown. */
+  /** See `FormScroller`. */
   news?: unknown;
   children: ReactNode;
 };
@@ -26,14 +27,10 @@ type PageProps = {
 export function Page({ title, leave, actions, news, children }: PageProps): ReactElement {
   const styles = useLook();
   const pinned = useWindowDimensions().height / useTextScale() >= PIN_FROM_HEIGHT;
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (news) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [news]);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <Scroller ref={scroller}>
+        <FormScroller news={news}>
           <TitleBar
             title={title}
             before={leave === "back" && <LeaveButton way="back" />}
@@ -41,7 +38,7 @@ export function Page({ title, leave, actions, news, children }: PageProps): Reac
           />
           {children}
           {!pinned && actions}
-        </Scroller>
+        </FormScroller>
         {pinned && actions && (
           <View style={styles.foot}>
             <View style={[columnStyle, styles.actions]}>{actions}</View>

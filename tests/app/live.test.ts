@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync } from "expo-keep-awake";
 import { act } from "expo-router/testing-library";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 
 import { disconnectLink } from "@/instruments/link";
 import { linkState } from "@/instruments/linkStore";
@@ -128,6 +128,17 @@ test("stale advice is greyed under the warning on every screen that shows it", a
     expect(StyleSheet.flatten(words.props.style).color).toBe(STALE_INK);
     if (back) await tap(back);
   }
+});
+
+test("going stale is spoken once, and its warning leads to Disconnect", async () => {
+  await goLive({ transport: "tcp" });
+  await tap("tab-reef", "tab-trim");
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await gateway.setMode("refuse");
+  await until(() => find("stale"));
+  expect(announce.mock.calls).toEqual([["Instrument data stale"]]);
+  await tap("stale", "disconnect", "back", "wind-plus");
+  expect([find("stale"), text("tws")]).toEqual([null, "15 kn"]);
 });
 
 test("a gateway that is unplugged and comes back is picked up again", async () => {

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +15,7 @@ export function AdviceTab({ children }: { children: ReactNode }): ReactElement {
     <TabPage>
       {stale && (
         <View style={[columnStyle, styles.pinned]}>
-          <StaleNotice />
+          <StaleNotice onPress={() => router.navigate("/connection")} />
         </View>
       )}
       <GreyWhenStale>{children}</GreyWhenStale>

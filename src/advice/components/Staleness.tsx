@@ -6,10 +6,18 @@ import { Callout } from "@/ui/Callout";
 import { greyedOut, PaletteContext, usePalette } from "@/ui/palette";
 
 /** The warning that stands over stale advice. */
-export function StaleNotice(): ReactElement | null {
+export function StaleNotice({ onPress }: { onPress?: () => void }): ReactElement | null {
   const { t } = useTranslation();
   if (useLiveness() !== "stale") return null;
-  return <Callout announce title={t("link.stale")} testID="stale" />;
+  return (
+    <Callout
+      announce
+      title={t("link.stale")}
+      onPress={onPress}
+      hint={t("link.title")}
+      testID="stale"
+    />
+  );
 }
 
 /** Greys the advice inside it while the instrument data is stale. */

@@ -37,7 +37,7 @@ export const app: TextsOf<"app"> = {
     windFromHint: "WOHER der Wind kommt, 0 bis 359°",
     speedIn: "Wind in {{symbol}}",
     unit: "Einheit",
-    result: "{{pointOfSail}} · Windwinkel {{angle}}° · {{speed}}",
+    result: "{{pointOfSail}} · Winkel {{angle}}° · {{speed}}",
     apply: "Übernehmen",
     errors: {
       bearingEmpty: "Gib eine Richtung von 0 bis 359 ein.",
