@@ -32,3 +32,7 @@ export function readLength(
 export function lengthInFeet(lengthM: number): number {
   return Math.round((lengthM / METRES_PER_FOOT) * 10) / 10;
 }
+
+export function lengthInMetres(feet: number): number {
+  return Math.round(feet * METRES_PER_FOOT * 10) / 10;
+}

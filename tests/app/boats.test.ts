@@ -101,7 +101,7 @@ test("errors are inline and keep what was typed", async () => {
   await tap("save");
   expect([text("name-error"), text("length-error")]).toEqual([
     "Give the boat a name.",
-    "Enter metres, not feet: 30 ft is 9.1 m.",
+    "Enter metres, not feet: 35 ft is 10.7 m.",
   ]);
   expect(get("length-field")).toHaveDisplayValue("35 ft");
 });

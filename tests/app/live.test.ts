@@ -135,9 +135,11 @@ test("going stale is spoken once, and its warning leads to Disconnect", async ()
   await tap("tab-reef", "tab-trim");
   const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   await gateway.setMode("refuse");
-  await until(() => find("stale"));
+  await until(() => linkState.errorCode === "refused", 1000);
   expect(announce.mock.calls).toEqual([["Instrument data stale"]]);
-  await tap("stale", "disconnect", "back", "wind-plus");
+  await tap("stale");
+  expect(text("link-fault")).not.toContain("local network");
+  await tap("disconnect", "back", "wind-plus");
   expect([find("stale"), text("tws")]).toEqual([null, "15 kn"]);
 });
 

@@ -23,6 +23,13 @@ test("a first launch starts on a starboard beam reach in 10 kn", async () => {
   expect(heading()).toBe("Beam reach | Starboard tack | 90° | 10 kn | 0");
 });
 
+test("the first wind is called an example, until one is set", async () => {
+  await open();
+  expect(text("example-wind")).toContain("Drag the arrow");
+  await dragThrough(90, 45);
+  expect(find("example-wind")).toBeNull();
+});
+
 test("acceptance 2: the wind dragged to 45° over the starboard bow", async () => {
   await open();
   await dragThrough(90, 70, 45);

@@ -1,5 +1,5 @@
 /** Every route that needs no purchase. */
-export const FREE_ROUTES = [
+const FREE_ROUTES = [
   "/",
   "/reef",
   "/telltales",

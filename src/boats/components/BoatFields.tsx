@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { lengthInFeet } from "@/boats/boatEntry";
+import { lengthInFeet, lengthInMetres } from "@/boats/boatEntry";
 import type { BoatDraft } from "@/boats/hooks/useBoatDraft";
 import { REEF_COUNTS } from "@/engine";
+import { readTypedNumber } from "@/i18n/typedNumber";
 import { useFigure } from "@/i18n/useFigure";
 import { FormField } from "@/ui/FormField";
 import { Segments } from "@/ui/Segments";
@@ -21,6 +22,8 @@ export function BoatFields({ draft }: { draft: BoatDraft }): ReactElement {
         metres: write(length.value),
         feet: write(lengthInFeet(length.value)),
       });
+  const typed = readTypedNumber(fields.length)?.value ?? 0;
+  const typedAsFeet = { feet: write(typed), metres: write(lengthInMetres(typed)) };
   return (
     <>
       <FormField
@@ -36,7 +39,7 @@ export function BoatFields({ draft }: { draft: BoatDraft }): ReactElement {
         label={t("boats.length")}
         value={fields.length}
         onChangeText={(text) => change({ length: text })}
-        error={length.error && t(`boats.errors.${length.error}`)}
+        error={length.error && t(`boats.errors.${length.error}`, typedAsFeet)}
         hint={inFeet}
         inputMode="decimal"
       />

@@ -15,9 +15,11 @@ const MAY_BE_BLOCKED: readonly LinkFault[] = [
   "silent",
 ];
 
-export function FaultNotice({ fault }: { fault: LinkFault }): ReactElement {
+type FaultNoticeProps = { fault: LinkFault; heardGateway: boolean };
+
+export function FaultNotice({ fault, heardGateway }: FaultNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const mayBeBlocked = MAY_BE_BLOCKED.includes(fault);
+  const mayBeBlocked = !heardGateway && MAY_BE_BLOCKED.includes(fault);
   return (
     <>
       <Callout

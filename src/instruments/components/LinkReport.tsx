@@ -39,7 +39,7 @@ export function LinkReport({ test }: { test: TestOutcome | null }): ReactElement
       {test && (
         <Callout announce tone="plain" title={t(`link.${verdictOf(test)}`)} testID="test-result" />
       )}
-      {fault && <FaultNotice fault={fault} />}
+      {fault && <FaultNotice fault={fault} heardGateway={!test && lastSentenceAt !== null} />}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { WindAge } from "@/wind/components/WindAge";
 
 import { DialSigns } from "./DialSigns";
 import { ApparentWindKey, KnotsUnderBeaufort } from "./DialLegend";
+import { ExampleWindHint } from "./ExampleWindHint";
 import { TrimCards } from "./TrimCards";
 import { TrimHeader } from "./TrimHeader";
 
@@ -45,6 +46,7 @@ export function TrimScreen(): ReactElement {
           <WindSpeedControl testID="wind" />
           <KnotsUnderBeaufort />
           <HeldWhileMoving>
+            <ExampleWindHint />
             <WindAge />
             <PillButton
               label={t("manual.title")}

@@ -25,6 +25,8 @@ export const app: TextsOf<"app"> = {
     speed: "Windgeschwindigkeit",
     less: "Weniger Wind",
     more: "Mehr Wind",
+    example:
+      "Dieser Wind ist nur ein Beispiel. Zieh den Pfeil dorthin, woher dein Wind kommt, und stell die Stärke ein.",
     setMinutesAgo: "Dieser Wind wurde vor {{figure}} Minuten eingestellt. Stimmt er noch?",
     setHoursAgo: "Dieser Wind wurde vor {{figure}} Stunden eingestellt. Stimmt er noch?",
     setDaysAgo: "Dieser Wind wurde vor {{figure}} Tagen eingestellt. Stimmt er noch?",
@@ -86,7 +88,7 @@ export const app: TextsOf<"app"> = {
       nameEmpty: "Gib dem Boot einen Namen.",
       nameTooLong: "Höchstens 40 Zeichen.",
       lengthNotNumber: "Gib die Länge als eine Zahl ein, etwa 10,6.",
-      lengthInFeet: "Gib Meter ein, nicht Fuß: 30 Fuß sind 9,1 m.",
+      lengthInFeet: "Gib Meter ein, nicht Fuß: {{feet}} Fuß sind {{metres}} m.",
       lengthRange: "Die Länge muss zwischen 4 und 30 m liegen.",
     },
   },

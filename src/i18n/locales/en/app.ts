@@ -17,6 +17,8 @@ export const app = {
     speed: "Wind speed",
     less: "Less wind",
     more: "More wind",
+    example:
+      "This wind is only an example. Drag the arrow to where yours comes from, and set its speed.",
     setMinutesAgo: "This wind was set {{figure}} minutes ago. Is it still right?",
     setHoursAgo: "This wind was set {{figure}} hours ago. Is it still right?",
     setDaysAgo: "This wind was set {{figure}} days ago. Is it still right?",
@@ -77,7 +79,7 @@ export const app = {
       nameEmpty: "Give the boat a name.",
       nameTooLong: "Use at most 40 characters.",
       lengthNotNumber: "Enter the length as one number, such as 10.6.",
-      lengthInFeet: "Enter metres, not feet: 30 ft is 9.1 m.",
+      lengthInFeet: "Enter metres, not feet: {{feet}} ft is {{metres}} m.",
       lengthRange: "The length must be from 4 to 30 m.",
     },
   },

@@ -25,6 +25,8 @@ export const app: TextsOf<"app"> = {
     speed: "Velocidad del viento",
     less: "Menos viento",
     more: "Más viento",
+    example:
+      "Este viento es solo un ejemplo. Arrastra la flecha al lado de donde viene el tuyo y ajusta la velocidad.",
     setMinutesAgo: "Este viento se fijó hace {{figure}} minutos. ¿Sigue siendo correcto?",
     setHoursAgo: "Este viento se fijó hace {{figure}} horas. ¿Sigue siendo correcto?",
     setDaysAgo: "Este viento se fijó hace {{figure}} días. ¿Sigue siendo correcto?",
@@ -85,7 +87,7 @@ export const app: TextsOf<"app"> = {
       nameEmpty: "Ponle un nombre al barco.",
       nameTooLong: "Usa 40 caracteres como máximo.",
       lengthNotNumber: "Escribe la eslora como un solo número, por ejemplo 10,6.",
-      lengthInFeet: "Escribe metros, no pies: 30 pies son 9,1 m.",
+      lengthInFeet: "Escribe metros, no pies: {{feet}} pies son {{metres}} m.",
       lengthRange: "La eslora debe estar entre 4 y 30 m.",
     },
   },

@@ -19,6 +19,8 @@ export const app: TextsOf<"app"> = {
     speed: "Vitesse du vent",
     less: "Moins de vent",
     more: "Plus de vent",
+    example:
+      "Ce vent n’est qu’un exemple. Faites glisser la flèche là d’où vient le vôtre, puis réglez sa vitesse.",
     setMinutesAgo: "Ce vent a été réglé il y a {{figure}} minutes. Est-il toujours juste ?",
     setHoursAgo: "Ce vent a été réglé il y a {{figure}} heures. Est-il toujours juste ?",
     setDaysAgo: "Ce vent a été réglé il y a {{figure}} jours. Est-il toujours juste ?",
@@ -80,7 +82,7 @@ export const app: TextsOf<"app"> = {
       nameEmpty: "Donnez un nom au bateau.",
       nameTooLong: "40 caractères au plus.",
       lengthNotNumber: "Saisissez la longueur en un seul nombre, par exemple 10,6.",
-      lengthInFeet: "Saisissez des mètres, pas des pieds : 30 pieds font 9,1 m.",
+      lengthInFeet: "Saisissez des mètres, pas des pieds : {{feet}} pieds font {{metres}} m.",
       lengthRange: "La longueur doit être comprise entre 4 et 30 m.",
     },
   },

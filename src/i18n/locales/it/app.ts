@@ -25,6 +25,8 @@ export const app: TextsOf<"app"> = {
     speed: "Velocità del vento",
     less: "Meno vento",
     more: "Più vento",
+    example:
+      "Questo vento è solo un esempio. Trascina la freccia sul lato da cui viene il tuo e regola la velocità.",
     setMinutesAgo: "Questo vento è stato impostato {{figure}} minuti fa. È ancora giusto?",
     setHoursAgo: "Questo vento è stato impostato {{figure}} ore fa. È ancora giusto?",
     setDaysAgo: "Questo vento è stato impostato {{figure}} giorni fa. È ancora giusto?",
@@ -85,7 +87,7 @@ export const app: TextsOf<"app"> = {
       nameEmpty: "Dai un nome alla barca.",
       nameTooLong: "Usa al massimo 40 caratteri.",
       lengthNotNumber: "Inserisci la lunghezza come un solo numero, ad esempio 10,6.",
-      lengthInFeet: "Inserisci metri, non piedi: 30 piedi sono 9,1 m.",
+      lengthInFeet: "Inserisci metri, non piedi: {{feet}} piedi sono {{metres}} m.",
       lengthRange: "La lunghezza deve essere tra 4 e 30 m.",
     },
   },

@@ -19,6 +19,7 @@ export const app: TextsOf<"app"> = {
     speed: "風速",
     less: "風を弱く",
     more: "風を強く",
+    example: "この風は一例です。矢印を風が吹いてくる側へドラッグし、風速を設定してください。",
     setMinutesAgo: "この風は{{figure}}分前の設定です。今も合っていますか？",
     setHoursAgo: "この風は{{figure}}時間前の設定です。今も合っていますか？",
     setDaysAgo: "この風は{{figure}}日前の設定です。今も合っていますか？",
@@ -74,7 +75,8 @@ export const app: TextsOf<"app"> = {
       nameEmpty: "艇名を入力してください。",
       nameTooLong: "40文字以内で入力してください。",
       lengthNotNumber: "全長は10.6のように数値を1つ入力してください。",
-      lengthInFeet: "フィートではなくメートルで入力してください。30フィートは9.1 mです。",
+      lengthInFeet:
+        "フィートではなくメートルで入力してください。{{feet}}フィートは{{metres}} mです。",
       lengthRange: "全長は4〜30 mの範囲です。",
     },
   },

@@ -19,6 +19,8 @@ export const app: TextsOf<"app"> = {
     speed: "Velocidade do vento",
     less: "Menos vento",
     more: "Mais vento",
+    example:
+      "Este vento é só um exemplo. Arraste a seta para o lado de onde vem o seu e ajuste a velocidade.",
     setMinutesAgo: "Este vento foi definido há {{figure}} minutos. Ainda está certo?",
     setHoursAgo: "Este vento foi definido há {{figure}} horas. Ainda está certo?",
     setDaysAgo: "Este vento foi definido há {{figure}} dias. Ainda está certo?",
@@ -80,7 +82,7 @@ export const app: TextsOf<"app"> = {
       nameEmpty: "Dê um nome ao barco.",
       nameTooLong: "Use no máximo 40 caracteres.",
       lengthNotNumber: "Indique o comprimento num só número, como 10,6.",
-      lengthInFeet: "Indique metros, não pés: 30 pés são 9,1 m.",
+      lengthInFeet: "Indique metros, não pés: {{feet}} pés são {{metres}} m.",
       lengthRange: "O comprimento deve estar entre 4 e 30 m.",
     },
   },
