@@ -3,14 +3,14 @@ import { advise, DEFAULT_BOAT, type Boat, type TrimAdvice } from "@/engine";
 import { useWindValue } from "@/wind/hooks/useWind";
 import type { WindInput, WindState } from "@/wind/windStore";
 
-let last: { wind: WindInput; boat: Boat; advice: TrimAdvice } | null = null;
+let lastAsked: { wind: WindInput; boat: Boat; advice: TrimAdvice } | null = null;
 
 /** Many components ask about the same wind on each frame of a drag. */
 function adviceFor(wind: WindInput, boat: Boat): TrimAdvice {
-  if (last?.wind !== wind || last.boat !== boat) {
-    last = { wind, boat, advice: advise(wind, boat, wind.tack) };
+  if (lastAsked?.wind !== wind || lastAsked.boat !== boat) {
+    lastAsked = { wind, boat, advice: advise(wind, boat, wind.tack) };
   }
-  return last.advice;
+  return lastAsked.advice;
 }
 
 /**

@@ -8,7 +8,7 @@ import { windState, type WindInput, type WindState } from "@/wind/windStore";
 
 const follow = (onChange: () => void): (() => void) => subscribe(windState, onChange, true);
 const ignore = (): (() => void) => () => {};
-const current = (): Readonly<WindState> => snapshot(windState);
+const windSnapshot = (): Readonly<WindState> => snapshot(windState);
 
 /**
  * What a component needs of the wind store. It renders again only when that differs. A tab behind
@@ -16,7 +16,7 @@ const current = (): Readonly<WindState> => snapshot(windState);
  */
 export function useWindValue<T>(pick: (state: Readonly<WindState>) => T): T {
   const shown = useContext(ShownContext);
-  return useSyncExternalStoreWithSelector(shown ? follow : ignore, current, null, pick, equal);
+  return useSyncExternalStoreWithSelector(shown ? follow : ignore, windSnapshot, null, pick, equal);
 }
 
 export function useWind(): WindInput {
