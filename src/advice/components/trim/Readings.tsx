@@ -24,11 +24,11 @@ function useStacked(): boolean {
   return scale > MOST_ROW_SCALE || width / scale < LEAST_ROW_WIDTH;
 }
 
-type ReadingProps = { label: string; wide?: boolean; children: ReactNode };
+type ReadingProps = { label: string; stacked: boolean; wide?: boolean; children: ReactNode };
 
-function Reading({ label, wide, children }: ReadingProps): ReactElement {
+function Reading({ label, stacked, wide, children }: ReadingProps): ReactElement {
   return (
-    <View accessible style={useStacked() ? styles.line : [styles.column, wide && styles.wide]}>
+    <View accessible style={stacked ? styles.line : [styles.column, wide && styles.wide]}>
       {children}
       <AppText kind="small" color="inkSoft">
         {label}
@@ -50,14 +50,14 @@ function AngleFigure({ stacked }: { stacked: boolean }): ReactElement {
   );
 }
 
-function SpeedFigure(): ReactElement {
+function SpeedFigure({ stacked }: { stacked: boolean }): ReactElement {
   const { t } = useTranslation();
   const { figure } = usePresentSpeed();
   const unit = t(`units.symbol.${useSettings().speedUnit}`);
   return (
     <AppText kind="reading" style={styles.figure} testID="tws">
       {figure}
-      <AppText kind={useStacked() ? "smallStrong" : "scale"}>{` ${unit}`}</AppText>
+      <AppText kind={stacked ? "smallStrong" : "scale"}>{` ${unit}`}</AppText>
     </AppText>
   );
 }
@@ -68,15 +68,15 @@ export function Readings(): ReactElement {
   const reefs = useAdviceValue((advice) => advice.reefs);
   return (
     <View style={stacked ? null : styles.row}>
-      <Reading label={t("trim.twa")}>
+      <Reading label={t("trim.twa")} stacked={stacked}>
         <OwnLayout room={<AppText kind="reading">{ROOM_FOR_ANGLE}</AppText>}>
           <AngleFigure stacked={stacked} />
         </OwnLayout>
       </Reading>
-      <Reading wide label={t("trim.wind")}>
-        <SpeedFigure />
+      <Reading wide label={t("trim.wind")} stacked={stacked}>
+        <SpeedFigure stacked={stacked} />
       </Reading>
-      <Reading label={t("trim.reefs")}>
+      <Reading label={t("trim.reefs")} stacked={stacked}>
         <AppText kind="reading" style={styles.figure} testID="reefs">
           {reefs}
         </AppText>
