@@ -1,5 +1,5 @@
-import { useActiveBoat } from "@/boats/hooks/useBoats";
-import { advise, DEFAULT_BOAT, type Boat, type TrimAdvice } from "@/engine";
+import { useAdvisedBoat } from "@/boats/hooks/useBoats";
+import { advise, type Boat, type TrimAdvice } from "@/engine";
 import { useWindValue } from "@/wind/hooks/useWind";
 import type { WindInput, WindState } from "@/wind/windStore";
 
@@ -18,7 +18,7 @@ function adviceFor(wind: WindInput, boat: Boat): TrimAdvice {
  * shown: a drag redraws every component whose pick changes.
  */
 export function useAdviceValue<T>(pick: (advice: TrimAdvice, wind: Readonly<WindState>) => T): T {
-  const boat = useActiveBoat() ?? DEFAULT_BOAT;
+  const boat = useAdvisedBoat();
   return useWindValue((wind) => pick(adviceFor(wind.now, boat), wind));
 }
 

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from "react";
 import { snapshot, subscribe } from "valtio";
 
 import { activeAmong, boatsState, type BoatProfile } from "@/boats/boatsStore";
+import { DEFAULT_BOAT, type Boat } from "@/engine";
 import { useSettings } from "@/settings/settingsStore";
 
 const follow = (onChange: () => void): (() => void) => subscribe(boatsState, onChange);
@@ -15,4 +16,9 @@ export function useBoats(): readonly BoatProfile[] {
 /** Undefined until a boat is saved. */
 export function useActiveBoat(): BoatProfile | undefined {
   return activeAmong(useBoats(), useSettings().activeBoatId);
+}
+
+/** The boat that the advice is for. */
+export function useAdvisedBoat(): Boat {
+  return useActiveBoat() ?? DEFAULT_BOAT;
 }

@@ -1,9 +1,9 @@
-import { COURSES, DEFAULT_BOAT, reefThresholdsKn } from "@/engine";
+import { COURSES, reefThresholdsKn } from "@/engine";
 
-import { useActiveBoat } from "./useBoats";
+import { useAdvisedBoat } from "./useBoats";
 
 /** The active boat's thresholds on either course, across which no speed on screen may be rounded. */
 export function useReefThresholdsKn(): readonly number[] {
-  const boat = useActiveBoat() ?? DEFAULT_BOAT;
+  const boat = useAdvisedBoat();
   return COURSES.flatMap((course) => reefThresholdsKn(boat, course));
 }
