@@ -1,21 +1,24 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { angleOffBow, pointOfSailAt, windwardSign } from "@/engine";
+import { pointOfSailAt } from "@/engine";
 import { Adjustable } from "@/ui/Adjustable";
 import { stepWindAngle } from "@/wind/handWind";
 import { useWindValue } from "@/wind/hooks/useWind";
 
 import { DialGrip } from "./DialGrip";
+import { ringAngleDeg } from "./geometry";
 
 type DialControlProps = { sizePx: number; children: ReactNode };
 
 /** Makes the drawing a control. Screen readers hear the end of a drag, not each degree of it. */
 export function DialControl({ sizePx, children }: DialControlProps): ReactElement {
   const { t } = useTranslation();
-  const { twaDeg, tack, source } = useWindValue((wind) => wind.movingFrom ?? wind.now);
-  const live = source === "live";
-  const angle = angleOffBow(twaDeg);
+  const { twaDeg, tack, live } = useWindValue(({ movingFrom, now }) => {
+    const wind = movingFrom ?? now;
+    return { twaDeg: ringAngleDeg(wind), tack: wind.tack, live: wind.source === "live" };
+  });
+  const angle = Math.abs(twaDeg);
   return (
     <Adjustable
       label={t("trim.dial")}
@@ -24,7 +27,7 @@ export function DialControl({ sizePx, children }: DialControlProps): ReactElemen
         tack: t(`tack.name.${tack}`),
         pointOfSail: t(`pointOfSail.${pointOfSailAt(angle)}`),
       })}
-      value={windwardSign(tack) * angle}
+      value={twaDeg}
       least={-180}
       most={180}
       disabled={live}

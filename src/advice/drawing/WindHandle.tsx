@@ -7,7 +7,7 @@ import { TARGET } from "@/ui/metrics";
 import { usePalette } from "@/ui/palette";
 import { useWindValue } from "@/wind/hooks/useWind";
 
-import { onCircle } from "./geometry";
+import { onCircle, ringAngleDeg } from "./geometry";
 
 /** The tip reaches this far past the handle, towards the boat. */
 const ARROW_REACH = 16;
@@ -47,7 +47,10 @@ function HandleArt({ tack }: { tack: Tack }): ReactElement {
 
 /** The true wind: a grip on the ring, with an arrow that points at the boat. */
 export function WindHandle({ ringPx }: { ringPx: number }): ReactElement {
-  const { twaDeg, tack } = useWindValue(({ now }) => ({ twaDeg: now.twaDeg, tack: now.tack }));
+  const { twaDeg, tack } = useWindValue(({ now }) => ({
+    twaDeg: ringAngleDeg(now),
+    tack: now.tack,
+  }));
   const { x, y } = onCircle(twaDeg, ringPx);
   const transform = [
     { translateX: ringPx + x },

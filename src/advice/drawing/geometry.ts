@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "@/engine";
+import { angleOffBow, RADIANS_PER_DEGREE, windwardSign, type Tack } from "@/engine";
 
 export type Point = { readonly x: number; readonly y: number };
 
@@ -9,6 +9,11 @@ export const RING = 100;
 export function onCircle(angleDeg: number, radius: number): Point {
   const angle = angleDeg * RADIANS_PER_DEGREE;
   return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
+}
+
+/** Where a wind stands on the ring: in whole degrees like the advice, and on its tack's side. */
+export function ringAngleDeg({ twaDeg, tack }: { twaDeg: number; tack: Tack }): number {
+  return windwardSign(tack) * angleOffBow(twaDeg);
 }
 
 export function between(from: Point, to: Point, share: number): Point {
